@@ -1,0 +1,73 @@
+"""Builds the FastAPI application from a configuration and a set of integrations."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from pydantic.alias_generators import to_camel
+
+from santaku import health
+from santaku.attempts import router as attempts
+from santaku.body_limit import BodyLimitMiddleware
+from santaku.config import AppConfig
+from santaku.content import router as content
+from santaku.content.catalog import CatalogCache
+from santaku.context import AppContext, Integrations
+from santaku.daily import router as daily
+from santaku.database import create_database_engine
+from santaku.errors import add_error_handlers
+from santaku.progress import router as progress
+from santaku.reports import router as reports
+from santaku.review import router as review
+from santaku.schemas import ErrorResponse
+
+MAX_API_BODY_BYTES = 256 * 1024
+API_ROUTERS = (
+    content.router,
+    attempts.router,
+    daily.router,
+    review.router,
+    progress.router,
+    reports.router,
+    health.router,
+)
+
+
+@asynccontextmanager
+async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    context: AppContext = app.state.context
+    yield
+    await context.engine.dispose()
+
+
+def create_api() -> FastAPI:
+    """Return the learners' API without a context, which is enough to describe it."""
+    app = FastAPI(
+        title="Santaku",
+        version=version("santaku"),
+        lifespan=manage_lifespan,
+        generate_unique_id_function=lambda route: to_camel(route.name),
+        responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
+        # Both pages load their scripts from a CDN.
+        docs_url=None,
+        redoc_url=None,
+    )
+    add_error_handlers(app)
+    app.add_middleware(
+        BodyLimitMiddleware, max_bytes=MAX_API_BODY_BYTES, exempt_path_prefixes=("/admin/",)
+    )
+    for router in API_ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def create_app(config: AppConfig, integrations: Integrations) -> FastAPI:
+    app = create_api()
+    app.state.context = AppContext(
+        config=config,
+        integrations=integrations,
+        engine=create_database_engine(config.database_url),
+        catalog_cache=CatalogCache(),
+    )
+    return app

@@ -1,0 +1,45 @@
+"""Session tokens: JWTs that carry the id of a revocable session row."""
+
+import uuid
+from datetime import datetime, timedelta
+
+import jwt
+from pydantic import SecretStr
+from sqlalchemy import insert
+from sqlalchemy.ext.asyncio import AsyncConnection
+
+from santaku.auth.models import AuthSession
+from santaku.errors import SignInRequiredError
+
+SESSION_LIFETIME = timedelta(days=180)
+TOKEN_ALGORITHM = "HS256"
+TOKEN_AUDIENCE = "learner"
+
+
+async def create_session(
+    connection: AsyncConnection, user_id: uuid.UUID, now: datetime, secret_key: SecretStr
+) -> str:
+    """Store a session for `user_id` and return its bearer token."""
+    session_id = uuid.uuid4()
+    await connection.execute(
+        insert(AuthSession).values(
+            id=session_id, user_id=user_id, expires_at=now + SESSION_LIFETIME
+        )
+    )
+    return encode_session_token(session_id, secret_key)
+
+
+def encode_session_token(session_id: uuid.UUID, secret_key: SecretStr) -> str:
+    # The expiry is in the session row, where it is compared with the injected clock.
+    claims = {"sid": str(session_id), "aud": TOKEN_AUDIENCE}
+    return jwt.encode(claims, secret_key.get_secret_value(), TOKEN_ALGORITHM)
+
+
+def decode_session_token(token: str, secret_key: SecretStr) -> uuid.UUID:
+    try:
+        claims = jwt.decode(
+            token, secret_key.get_secret_value(), [TOKEN_ALGORITHM], audience=TOKEN_AUDIENCE
+        )
+    except jwt.InvalidTokenError as error:
+        raise SignInRequiredError from error
+    return uuid.UUID(claims["sid"])

@@ -1,0 +1,22 @@
+"""Settings, read from environment variables of the same name in upper case."""
+
+from pathlib import Path
+
+from pydantic import Field, SecretStr
+from pydantic_settings import BaseSettings
+
+SERVER_DIRECTORY = Path(__file__).parent.parent
+CONTENT_DIRECTORY = SERVER_DIRECTORY / "content"
+
+
+class StorageConfig(BaseSettings):
+    """What the command line needs."""
+
+    database_url: str
+    audio_directory: Path = SERVER_DIRECTORY / "var" / "audio"
+
+
+class AppConfig(StorageConfig):
+    """What every entry point of the HTTP server needs."""
+
+    secret_key: SecretStr = Field(min_length=32)

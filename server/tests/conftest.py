@@ -1,0 +1,86 @@
+from datetime import timedelta
+
+import pytest
+from sqlalchemy import text
+
+from dev.databases import create_temporary_database
+from santaku.app import create_app
+from santaku.config import AppConfig
+from santaku.context import Integrations
+from santaku.database import migrate_database
+from santaku.models import metadata
+from tests.support.clock import ManualClock
+from tests.support.content import ContentFactory
+from tests.support.learners import ApiClient, create_learner
+
+DELETE_ALL_ROWS = text(
+    "; ".join(
+        f"DELETE FROM {table.name}"
+        for table in reversed(metadata.sorted_tables)
+        if table.name != "content_revision"
+    )
+)
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    with create_temporary_database("santaku_test") as url:
+        migrate_database(url)
+        yield url
+
+
+@pytest.fixture
+def clock():
+    return ManualClock()
+
+
+@pytest.fixture
+def config(database_url, tmp_path):
+    return AppConfig(
+        database_url=database_url, audio_directory=tmp_path / "audio", secret_key="k" * 32
+    )
+
+
+@pytest.fixture
+def integrations(clock):
+    return Integrations(clock=clock)
+
+
+@pytest.fixture
+async def app(config, integrations):
+    """The application on an empty database, without its background jobs."""
+    app = create_app(config, integrations)
+    engine = app.state.context.engine
+    async with engine.begin() as connection:
+        await connection.execute(DELETE_ALL_ROWS)
+    yield app
+    await engine.dispose()
+
+
+@pytest.fixture
+def engine(app):
+    return app.state.context.engine
+
+
+@pytest.fixture
+def content(engine):
+    return ContentFactory(engine)
+
+
+@pytest.fixture
+def client(app):
+    """A client that is not signed in."""
+    return ApiClient(app)
+
+
+@pytest.fixture
+async def learner(app):
+    """A client that is signed in as a new learner with no subscription."""
+    return await create_learner(app)
+
+
+@pytest.fixture
+async def subscriber(app, clock):
+    subscriber = await create_learner(app)
+    await subscriber.grant_access(clock.now + timedelta(days=150))
+    return subscriber

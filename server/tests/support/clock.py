@@ -1,0 +1,17 @@
+from datetime import datetime, timedelta
+
+from santaku.clock import JST
+
+START_TIME = datetime(2027, 1, 21, 12, 0, tzinfo=JST)
+TODAY = START_TIME.date()
+
+
+class ManualClock:
+    def __init__(self):
+        self.now = START_TIME
+
+    def __call__(self):
+        return self.now
+
+    def advance(self, **duration):
+        self.now += timedelta(**duration)
