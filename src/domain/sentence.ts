@@ -1,0 +1,10 @@
+export const BLANK = '___';
+
+export function fillBlank(sentence: string, replacement: string): string {
+  return sentence.split(BLANK).join(replacement);
+}
+
+/** Splits at whitespace only, so that punctuation stays attached to its word or to the blank. */
+export function splitWords(sentence: string): string[] {
+  return sentence.trim().split(/\s+/);
+}
