@@ -1,6 +1,7 @@
 """Imports every table model, so that `metadata` describes the whole schema."""
 
 from santaku.accounts import models as accounts
+from santaku.admin import models as admin
 from santaku.attempts import models as attempts
 from santaku.auth import models as auth
 from santaku.billing import models as billing
@@ -12,6 +13,7 @@ from santaku.review import models as review
 
 __all__ = [
     "accounts",
+    "admin",
     "attempts",
     "auth",
     "billing",
