@@ -28,6 +28,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("content_revision_pkey")),
     )
     op.create_table(
+        "editors",
+        sa.Column("id", sa.Integer(), sa.Identity(always=False), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("editors_pkey")),
+        sa.UniqueConstraint("email", name=op.f("editors_email_key")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=True),
@@ -50,6 +57,22 @@ def upgrade() -> None:
     )
     op.create_index(op.f("auth_sessions_user_id_index"), "auth_sessions", ["user_id"], unique=False)
     op.create_table(
+        "editor_sessions",
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("editor_id", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["editor_id"],
+            ["editors.id"],
+            name=op.f("editor_sessions_editor_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("editor_sessions_pkey")),
+    )
+    op.create_index(
+        op.f("editor_sessions_editor_id_index"), "editor_sessions", ["editor_id"], unique=False
+    )
+    op.create_table(
         "entitlements",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("state", sa.Text(), server_default="none", nullable=False),
@@ -64,6 +87,24 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("entitlements_user_id_fkey"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", name=op.f("entitlements_pkey")),
+    )
+    op.create_table(
+        "pending_imports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("editor_id", sa.Integer(), nullable=False),
+        sa.Column("filename", sa.Text(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["editor_id"],
+            ["editors.id"],
+            name=op.f("pending_imports_editor_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pending_imports_pkey")),
+    )
+    op.create_index(
+        op.f("pending_imports_editor_id_index"), "pending_imports", ["editor_id"], unique=False
     )
     op.create_table(
         "sections",
@@ -297,10 +338,15 @@ def downgrade() -> None:
     op.drop_table("user_settings")
     op.drop_table("study_days")
     op.drop_table("sections")
+    op.drop_index(op.f("pending_imports_editor_id_index"), table_name="pending_imports")
+    op.drop_table("pending_imports")
     op.drop_table("entitlements")
+    op.drop_index(op.f("editor_sessions_editor_id_index"), table_name="editor_sessions")
+    op.drop_table("editor_sessions")
     op.drop_index(op.f("auth_sessions_user_id_index"), table_name="auth_sessions")
     op.drop_index(op.f("auth_sessions_expires_at_index"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_table("users")
+    op.drop_table("editors")
     op.drop_table("content_revision")
     op.drop_table("chapters")
