@@ -1,4 +1,5 @@
-import type { Answer } from '@/domain/quiz';
+import type { Chapter, Question } from '@/api/generated';
+import { getAnsweredItems, type Answer, type Run } from '@/domain/quiz';
 
 export interface Score {
   correctCount: number;
@@ -21,4 +22,26 @@ export function getScore(answers: readonly Answer[]): Score {
     percent: getScorePercent(correctCount, answers.length),
     totalMs: answers.reduce((totalMs, { msTaken }) => totalMs + msTaken, 0),
   };
+}
+
+export type ScoreLevel = 'perfect' | 'high' | 'middle' | 'low';
+
+export function getScoreLevel({ correctCount, answeredCount, percent }: Score): ScoreLevel {
+  if (correctCount === answeredCount) return 'perfect';
+  if (percent >= 80) return 'high';
+  return percent >= 50 ? 'middle' : 'low';
+}
+
+/** The score of each chapter that `run` drew on, in the order of `chapters`. */
+export function getChapterScores(
+  run: Run<Question, Answer>,
+  chapters: readonly Chapter[],
+): { chapter: Chapter; score: Score }[] {
+  const answeredItems = getAnsweredItems(run);
+  return chapters
+    .map((chapter) => {
+      const chapterItems = answeredItems.filter(({ item }) => item.chapterId === chapter.id);
+      return { chapter, score: getScore(chapterItems.map(({ answer }) => answer)) };
+    })
+    .filter(({ score }) => score.answeredCount > 0);
 }

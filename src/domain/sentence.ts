@@ -1,3 +1,5 @@
+import type { Question } from '@/api/generated';
+
 export const BLANK = '___';
 
 export function fillBlank(sentence: string, replacement: string): string {
@@ -7,4 +9,11 @@ export function fillBlank(sentence: string, replacement: string): string {
 /** Splits at whitespace only, so that punctuation stays attached to its word or to the blank. */
 export function splitWords(sentence: string): string[] {
   return sentence.trim().split(/\s+/);
+}
+
+export function getCorrectChoice({
+  choices,
+  correctIndex,
+}: Pick<Question, 'choices' | 'correctIndex'>): string {
+  return choices[correctIndex] as string;
 }

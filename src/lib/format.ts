@@ -3,7 +3,8 @@ import { enUS } from 'date-fns/locale/en-US';
 import { ja } from 'date-fns/locale/ja';
 import { parseISO } from 'date-fns/parseISO';
 
-import type { Locale } from '@/locales/types';
+import type { Chapter } from '@/api/generated';
+import type { Locale, Translator } from '@/lib/i18n';
 
 const DATE_FNS_LOCALES = { ja, en: enUS };
 
@@ -44,4 +45,12 @@ export function getLocalizedTitle(
   locale: Locale,
 ): string {
   return locale === 'ja' ? title : titleEn;
+}
+
+/** The title with its number, such as "Chapter 1: Tense and aspect". */
+export function formatChapterTitle(chapter: Chapter, { t, locale }: Translator): string {
+  return t('common.chapterTitle', {
+    order: chapter.order,
+    title: getLocalizedTitle(chapter, locale),
+  });
 }

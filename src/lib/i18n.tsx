@@ -11,7 +11,7 @@ export type { Locale };
 export type TranslationKey = KeyPath<typeof ja>;
 export type Translate = (key: TranslationKey, values?: Record<string, string | number>) => string;
 
-interface Translator {
+export interface Translator {
   locale: Locale;
   t: Translate;
 }

@@ -39,6 +39,8 @@ interface ButtonProps {
   icon?: IconName;
   isDisabled?: boolean;
   isPending?: boolean;
+  /** Ignores presses without looking disabled. */
+  isLocked?: boolean;
   /** Replaces `label` for screen readers where the label alone is ambiguous. */
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
@@ -61,6 +63,7 @@ export function Button({
   icon,
   isDisabled = false,
   isPending = false,
+  isLocked = false,
   'aria-label': ariaLabel = label,
   style,
 }: ButtonProps): ReactElement {
@@ -69,7 +72,7 @@ export function Button({
   const faceStyle = tw`flex-row items-center justify-center gap-1.5 py-2 bg-${face}`;
   const controlProps = {
     onPress,
-    disabled: isDisabled || isPending,
+    disabled: isDisabled || isPending || isLocked,
     'aria-label': ariaLabel,
     'aria-busy': isPending,
   };

@@ -1,8 +1,12 @@
 import type { ja } from '@/locales/ja';
 import type { Translation } from '@/locales/types';
 
+import { access } from './access';
 import { common } from './common';
+import { quiz } from './quiz';
 
 export const en: Translation<typeof ja> = {
+  access,
   common,
+  quiz,
 };

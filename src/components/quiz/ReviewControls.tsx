@@ -1,0 +1,79 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Switch } from '@/components/ui/Switch';
+import type { ReviewReason } from '@/domain/outbox';
+import { useReviewReason } from '@/hooks/useReview';
+import { useTranslation } from '@/lib/i18n';
+import { useTheme } from '@/lib/theme';
+import { enqueueReviewAddition, enqueueReviewRemoval } from '@/store/outbox';
+
+interface ReviewControlsProps {
+  questionId: string;
+  isCorrect: boolean;
+  isReviewRun?: boolean;
+}
+
+export function ReviewControls({
+  questionId,
+  isCorrect,
+  isReviewRun = false,
+}: ReviewControlsProps): ReactElement {
+  const { tw } = useTheme();
+  const { t } = useTranslation();
+  const reason = useReviewReason(questionId);
+  const [removedReason, setRemovedReason] = useState<ReviewReason | null>(null);
+  const isStored = reason !== null;
+  const rowStyle = tw`-mt-1 min-h-11 flex-row flex-wrap items-center justify-between gap-x-2`;
+
+  function removeItem(): void {
+    setRemovedReason(reason);
+    enqueueReviewRemoval(questionId);
+  }
+
+  function restoreItem(): void {
+    enqueueReviewAddition(questionId, removedReason ?? (isCorrect ? 'lucky' : 'wrong'));
+  }
+
+  if (isReviewRun && isCorrect) {
+    return (
+      <View style={rowStyle}>
+        <AppText variant="note" color="textSecondary" aria-live="polite">
+          {t(isStored ? 'quiz.review.removePrompt' : 'quiz.review.removed')}
+        </AppText>
+        <Button
+          variant="tonal"
+          icon={isStored ? 'remove-circle' : 'arrow-undo'}
+          label={t(isStored ? 'quiz.review.remove' : 'common.undo')}
+          onPress={isStored ? removeItem : restoreItem}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <View style={rowStyle}>
+      <Switch
+        label={t('quiz.review.add')}
+        isLabelVisible
+        value={isStored}
+        onValueChange={isStored ? removeItem : restoreItem}
+      />
+      {isStored && (
+        <AppText variant="caption" color="textSecondary">
+          {t('quiz.review.saved')}
+        </AppText>
+      )}
+      {!isStored && isCorrect && (
+        <Button
+          variant="tonalWarning"
+          icon="dice"
+          label={t('quiz.review.addLucky')}
+          onPress={() => enqueueReviewAddition(questionId, 'lucky')}
+        />
+      )}
+    </View>
+  );
+}
