@@ -35,6 +35,22 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("editors_email_key")),
     )
     op.create_table(
+        "email_codes",
+        sa.Column("target_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("code_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("target_hash", name=op.f("email_codes_pkey")),
+    )
+    op.create_table(
+        "rate_counters",
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("subject_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("event_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("name", "subject_hash", name=op.f("rate_counters_pkey")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=True),
@@ -75,18 +91,39 @@ def upgrade() -> None:
     op.create_table(
         "entitlements",
         sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("state", sa.Text(), server_default="none", nullable=False),
         sa.Column("trial_used", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("granted_until", sa.DateTime(timezone=True), nullable=True),
-        sa.CheckConstraint(
-            "state IN ('none', 'trial', 'active', 'grace', 'expired')",
-            name=op.f("entitlements_state_check"),
-        ),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("entitlements_user_id_fkey"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", name=op.f("entitlements_pkey")),
+    )
+    op.create_table(
+        "identities",
+        sa.Column("provider", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.CheckConstraint(
+            "provider IN ('apple', 'google')", name=op.f("identities_provider_check")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("identities_user_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("provider", "subject", name=op.f("identities_pkey")),
+    )
+    op.create_index(op.f("identities_user_id_index"), "identities", ["user_id"], unique=False)
+    op.create_table(
+        "notification_records",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("notification_records_user_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "local_date", name=op.f("notification_records_pkey")),
     )
     op.create_table(
         "pending_imports",
@@ -130,6 +167,32 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "day", name=op.f("study_days_pkey")),
     )
     op.create_table(
+        "subscriptions",
+        sa.Column("transaction_id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("receipt", sa.Text(), nullable=False),
+        sa.Column("state", sa.Text(), nullable=False),
+        sa.Column("will_renew", sa.Boolean(), nullable=False),
+        sa.Column("period_ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_verify_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "state IN ('trial', 'active', 'grace', 'expired')",
+            name=op.f("subscriptions_state_check"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("subscriptions_user_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("transaction_id", name=op.f("subscriptions_pkey")),
+    )
+    op.create_index(
+        op.f("subscriptions_next_verify_at_index"),
+        "subscriptions",
+        ["next_verify_at"],
+        unique=False,
+    )
+    op.create_index(op.f("subscriptions_user_id_index"), "subscriptions", ["user_id"], unique=False)
+    op.create_table(
         "user_settings",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("show_translation", sa.Boolean(), server_default=sa.text("true"), nullable=False),
@@ -163,6 +226,29 @@ def upgrade() -> None:
         ["next_notify_at"],
         unique=False,
     )
+    op.create_table(
+        "device_tokens",
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("platform", sa.Text(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "platform IN ('ios', 'android')", name=op.f("device_tokens_platform_check")
+        ),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["auth_sessions.id"],
+            name=op.f("device_tokens_session_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("device_tokens_user_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("token", name=op.f("device_tokens_pkey")),
+        sa.UniqueConstraint("session_id", name=op.f("device_tokens_session_id_key")),
+    )
+    op.create_index(op.f("device_tokens_user_id_index"), "device_tokens", ["user_id"], unique=False)
     op.create_table(
         "questions",
         sa.Column("id", sa.Text(), nullable=False),
@@ -334,12 +420,20 @@ def downgrade() -> None:
     op.drop_index(op.f("attempts_question_id_user_id_index"), table_name="attempts")
     op.drop_table("attempts")
     op.drop_table("questions")
+    op.drop_index(op.f("device_tokens_user_id_index"), table_name="device_tokens")
+    op.drop_table("device_tokens")
     op.drop_index(op.f("user_settings_next_notify_at_index"), table_name="user_settings")
     op.drop_table("user_settings")
+    op.drop_index(op.f("subscriptions_user_id_index"), table_name="subscriptions")
+    op.drop_index(op.f("subscriptions_next_verify_at_index"), table_name="subscriptions")
+    op.drop_table("subscriptions")
     op.drop_table("study_days")
     op.drop_table("sections")
     op.drop_index(op.f("pending_imports_editor_id_index"), table_name="pending_imports")
     op.drop_table("pending_imports")
+    op.drop_table("notification_records")
+    op.drop_index(op.f("identities_user_id_index"), table_name="identities")
+    op.drop_table("identities")
     op.drop_table("entitlements")
     op.drop_index(op.f("editor_sessions_editor_id_index"), table_name="editor_sessions")
     op.drop_table("editor_sessions")
@@ -347,6 +441,8 @@ def downgrade() -> None:
     op.drop_index(op.f("auth_sessions_expires_at_index"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_table("users")
+    op.drop_table("rate_counters")
+    op.drop_table("email_codes")
     op.drop_table("editors")
     op.drop_table("content_revision")
     op.drop_table("chapters")
