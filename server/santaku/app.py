@@ -8,7 +8,10 @@ from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
 
 from santaku import health
+from santaku.accounts import router as accounts
 from santaku.attempts import router as attempts
+from santaku.auth import router as auth
+from santaku.billing import router as billing
 from santaku.body_limit import BodyLimitMiddleware
 from santaku.config import AppConfig
 from santaku.content import router as content
@@ -17,6 +20,7 @@ from santaku.context import AppContext, Integrations
 from santaku.daily import router as daily
 from santaku.database import create_database_engine
 from santaku.errors import add_error_handlers
+from santaku.notifications import router as notifications
 from santaku.progress import router as progress
 from santaku.reports import router as reports
 from santaku.review import router as review
@@ -24,6 +28,10 @@ from santaku.schemas import ErrorResponse
 
 MAX_API_BODY_BYTES = 256 * 1024
 API_ROUTERS = (
+    auth.router,
+    accounts.router,
+    notifications.router,
+    billing.router,
     content.router,
     attempts.router,
     daily.router,

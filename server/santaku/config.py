@@ -1,8 +1,9 @@
 """Settings, read from environment variables of the same name in upper case."""
 
 from pathlib import Path
+from typing import Literal
 
-from pydantic import Field, SecretStr
+from pydantic import EmailStr, Field, SecretStr
 from pydantic_settings import BaseSettings
 
 SERVER_DIRECTORY = Path(__file__).parent.parent
@@ -20,3 +21,14 @@ class AppConfig(StorageConfig):
     """What every entry point of the HTTP server needs."""
 
     secret_key: SecretStr = Field(min_length=32)
+    operator_name: str
+    contact_email: EmailStr
+
+
+class SmtpConfig(BaseSettings):
+    smtp_host: str
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    mail_from: EmailStr

@@ -6,9 +6,13 @@ from typing import Annotated
 from fastapi import Depends, Request
 from sqlalchemy.ext.asyncio import AsyncEngine
 
+from santaku.auth.identity_tokens import IdentityVerifier
+from santaku.auth.mail import MailSender
+from santaku.billing.store import ReceiptVerifier
 from santaku.clock import Clock
 from santaku.config import AppConfig
 from santaku.content.catalog import CatalogCache
+from santaku.notifications.push import PushSender
 
 
 @dataclass(frozen=True)
@@ -16,6 +20,11 @@ class Integrations:
     """The server's boundaries with the outside world."""
 
     clock: Clock
+    mail_sender: MailSender
+    identity_verifier: IdentityVerifier
+    receipt_verifier: ReceiptVerifier
+    push_sender: PushSender | None
+    """None when no gateway is configured, which leaves the notification job unscheduled."""
 
 
 @dataclass(frozen=True)

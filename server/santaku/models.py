@@ -7,6 +7,7 @@ from santaku.auth import models as auth
 from santaku.billing import models as billing
 from santaku.content import models as content
 from santaku.database import Base
+from santaku.notifications import models as notifications
 from santaku.progress import models as progress
 from santaku.reports import models as reports
 from santaku.review import models as review
@@ -19,6 +20,7 @@ __all__ = [
     "billing",
     "content",
     "metadata",
+    "notifications",
     "progress",
     "reports",
     "review",

@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy import text
 
 from dev.databases import create_temporary_database
+from dev.fakes import FakeIdentityVerifier, FakeMailSender, FakePushSender
 from santaku.app import create_app
 from santaku.config import AppConfig
 from santaku.context import Integrations
@@ -12,6 +13,7 @@ from santaku.models import metadata
 from tests.support.clock import ManualClock
 from tests.support.content import ContentFactory
 from tests.support.learners import ApiClient, create_learner
+from tests.support.store import ScriptedStore
 
 DELETE_ALL_ROWS = text(
     "; ".join(
@@ -37,13 +39,37 @@ def clock():
 @pytest.fixture
 def config(database_url, tmp_path):
     return AppConfig(
-        database_url=database_url, audio_directory=tmp_path / "audio", secret_key="k" * 32
+        database_url=database_url,
+        audio_directory=tmp_path / "audio",
+        secret_key="k" * 32,
+        operator_name="Example School",
+        contact_email="support@example.com",
     )
 
 
 @pytest.fixture
-def integrations(clock):
-    return Integrations(clock=clock)
+def mail_sender():
+    return FakeMailSender()
+
+
+@pytest.fixture
+def identity_verifier():
+    return FakeIdentityVerifier()
+
+
+@pytest.fixture
+def store(clock):
+    return ScriptedStore(clock)
+
+
+@pytest.fixture
+def push_sender():
+    return FakePushSender()
+
+
+@pytest.fixture
+def integrations(clock, mail_sender, identity_verifier, store, push_sender):
+    return Integrations(clock, mail_sender, identity_verifier, store, push_sender)
 
 
 @pytest.fixture
@@ -55,6 +81,11 @@ async def app(config, integrations):
         await connection.execute(DELETE_ALL_ROWS)
     yield app
     await engine.dispose()
+
+
+@pytest.fixture
+def context(app):
+    return app.state.context
 
 
 @pytest.fixture

@@ -53,3 +53,11 @@ class SettingsUpdate(ApiModel):
     locale: Locale | None = None
     language: Language | None = None
     theme: Theme | None = None
+
+    def get_changed_fields(self) -> dict[str, object]:
+        """Return the fields that were sent. Null is a value only for `timer_seconds`."""
+        return {
+            name: value
+            for name, value in self.model_dump(exclude_unset=True).items()
+            if value is not None or name == "timer_seconds"
+        }

@@ -1,10 +1,12 @@
 import uuid
 from datetime import datetime
+from typing import get_args
 
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from santaku.database import Base
+from santaku.auth.schemas import Provider
+from santaku.database import Base, restrict_values
 
 
 class AuthSession(Base):
@@ -17,3 +19,36 @@ class AuthSession(Base):
         ForeignKey("users.id", ondelete="CASCADE"), index=True
     )
     expires_at: Mapped[datetime] = mapped_column(index=True)
+
+
+class Identity(Base):
+    """An Apple or Google account that signs in to `user_id`."""
+
+    __tablename__ = "identities"
+    __table_args__ = (restrict_values("provider", get_args(Provider)),)
+
+    provider: Mapped[str] = mapped_column(primary_key=True)
+    subject: Mapped[str] = mapped_column(primary_key=True)
+    user_id: Mapped[uuid.UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), index=True
+    )
+
+
+class EmailCode(Base):
+    """The latest code of an address and purpose. Neither is stored in readable form."""
+
+    __tablename__ = "email_codes"
+
+    target_hash: Mapped[bytes] = mapped_column(primary_key=True)
+    code_hash: Mapped[bytes]
+    failure_count: Mapped[int]
+    expires_at: Mapped[datetime]
+
+
+class RateCounter(Base):
+    __tablename__ = "rate_counters"
+
+    name: Mapped[str] = mapped_column(primary_key=True)
+    subject_hash: Mapped[bytes] = mapped_column(primary_key=True)
+    event_count: Mapped[int]
+    expires_at: Mapped[datetime]

@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 
 import jwt
 from pydantic import SecretStr
-from sqlalchemy import insert
+from sqlalchemy import delete, insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from santaku.auth.models import AuthSession
@@ -27,6 +27,10 @@ async def create_session(
         )
     )
     return encode_session_token(session_id, secret_key)
+
+
+async def revoke_session(connection: AsyncConnection, session_id: uuid.UUID) -> None:
+    await connection.execute(delete(AuthSession).where(AuthSession.id == session_id))
 
 
 def encode_session_token(session_id: uuid.UUID, secret_key: SecretStr) -> str:
