@@ -1,4 +1,4 @@
-import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
 
 import { isForbidden } from './errors';
 import { queryKeys } from './queries';
@@ -32,10 +32,16 @@ export function createQueryClient(): QueryClient {
   return queryClient;
 }
 
+/** Cancels first, because invalidation alone lets a first load that predates the write finish. */
+export async function refetchQueries(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
 /** Refetches every response that contains a lock or depends on one. */
 export async function refreshLockedContent(queryClient: QueryClient): Promise<void> {
   await Promise.all([
-    queryClient.invalidateQueries({ queryKey: queryKeys.study }),
+    refetchQueries(queryClient, queryKeys.study),
     queryClient.invalidateQueries({ queryKey: queryKeys.questions }),
   ]);
 }

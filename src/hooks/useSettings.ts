@@ -1,4 +1,10 @@
-import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { updateSettings, type Settings } from '@/api/generated';
@@ -47,7 +53,7 @@ export function useSettings(): Settings {
 }
 
 /** Sends one update at a time, so that the last change wins on the server too. */
-export function useSaveSettings(): (update: Partial<Settings>) => Promise<Settings> {
+export function useSaveSettings(): UseMutationResult<Settings, Error, Partial<Settings>> {
   const queryClient = useQueryClient();
   const { token } = useSession();
   return useMutation({
@@ -58,7 +64,7 @@ export function useSaveSettings(): (update: Partial<Settings>) => Promise<Settin
       await queryClient.cancelQueries({ queryKey: settingsQuery.queryKey });
       queryClient.setQueryData(settingsQuery.queryKey, settings);
     },
-  }).mutateAsync;
+  });
 }
 
 interface SettingsEditor {
@@ -69,7 +75,7 @@ interface SettingsEditor {
 }
 
 export function useSettingsEditor(): SettingsEditor {
-  const saveSettings = useSaveSettings();
+  const { mutateAsync: saveSettings } = useSaveSettings();
   const hasSaveFailed = useSettingsStore((state) => state.hasSaveFailed);
 
   async function changeSettings(update: Partial<Settings>): Promise<boolean> {

@@ -15,7 +15,7 @@ const INVALID_REQUEST_STATUS = 422;
 const FINAL_REVIEW_STATUSES = [403, 404, INVALID_REQUEST_STATUS];
 
 /** Called with the entries that the server has answered, just before they leave the outbox. */
-type SettledListener = (entries: OutboxEntry[]) => void;
+export type SettledListener = (entries: OutboxEntry[]) => void;
 
 /** A status without the API's error code comes from a proxy and says nothing about the entry. */
 function isRefusal(error: unknown, statuses: readonly (number | null)[]): boolean {

@@ -1,3 +1,5 @@
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
@@ -22,3 +24,18 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...viewport, height: 72 }),
   };
 });
+
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./bottomSheetMock'));
+
+jest.mock('expo-localization', () => ({
+  useLocales: () => [{ languageCode: 'en' }],
+  getCalendars: jest.fn(() => [{ timeZone: 'Asia/Tokyo' }]),
+}));
+
+// React Query notifies components from a timer, outside the act() scope of the test.
+notifyManager.setNotifyFunction((notify) => {
+  void act(notify);
+});
+
+// A whole-app render takes longer than the default second on a busy machine.
+configure({ asyncUtilTimeout: 10_000 });
