@@ -10,6 +10,7 @@ from pydantic.alias_generators import to_camel
 from santaku import health
 from santaku.accounts import router as accounts
 from santaku.attempts import router as attempts
+from santaku.audio import router as audio
 from santaku.auth import router as auth
 from santaku.billing import router as billing
 from santaku.body_limit import BodyLimitMiddleware
@@ -33,6 +34,7 @@ API_ROUTERS = (
     notifications.router,
     billing.router,
     content.router,
+    audio.router,
     attempts.router,
     daily.router,
     review.router,
