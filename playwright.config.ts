@@ -1,20 +1,13 @@
 import { defineConfig } from '@playwright/test';
 
-import {
-  API_PORT,
-  API_URL,
-  APP_PORT,
-  APP_URL,
-  findChromium,
-  getTestDatabaseUrl,
-} from './e2e/support/environment';
+import { API_PORT, API_URL, APP_PORT, APP_URL, findChromium } from './e2e/support/environment';
 
 const STARTUP_TIMEOUT_MS = 600_000;
 
 const apiServer = {
-  command: 'poetry -C server run python -m dev',
+  command: 'poetry -C server run python -m dev --temporary-database',
   url: `${API_URL}/health`,
-  env: { PORT: String(API_PORT), DATABASE_URL: getTestDatabaseUrl() },
+  env: { PORT: String(API_PORT) },
   timeout: STARTUP_TIMEOUT_MS,
   gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 } as const,
 };

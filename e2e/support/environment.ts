@@ -1,28 +1,20 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-const { E2E_API_URL, E2E_APP_URL, CHROMIUM_PATH } = process.env;
 const PATH: string = process.env.PATH ?? '';
 
 export const API_PORT = Number(process.env.E2E_API_PORT ?? 8790);
 export const APP_PORT = Number(process.env.E2E_APP_PORT ?? 8791);
 
 /** Setting `E2E_API_URL` or `E2E_APP_URL` tests a server that is already running. */
-export const API_URL = E2E_API_URL ?? `http://127.0.0.1:${API_PORT}`;
-export const APP_URL = E2E_APP_URL ?? `http://localhost:${APP_PORT}`;
-
-/** The tests' own database, on the server that `DATABASE_URL` names. */
-export function getTestDatabaseUrl(): string {
-  const url = new URL(process.env.DATABASE_URL ?? 'postgresql:///');
-  url.pathname = `/santaku_e2e_${API_PORT}`;
-  return url.href;
-}
+export const API_URL = process.env.E2E_API_URL ?? `http://127.0.0.1:${API_PORT}`;
+export const APP_URL = process.env.E2E_APP_URL ?? `http://localhost:${APP_PORT}`;
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
 
 export function findChromium(): string {
   const executablePath =
-    CHROMIUM_PATH ??
+    process.env.CHROMIUM_PATH ??
     PATH.split(path.delimiter)
       .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)))
       .find(existsSync);
