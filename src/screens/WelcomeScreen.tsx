@@ -1,0 +1,40 @@
+import { useState, type ReactElement } from 'react';
+
+import { OfflineScreen } from '@/components/app/OfflineScreen';
+import { EmailSignInSheet } from '@/components/auth/EmailSignInSheet';
+import { LinkingCodeSheet } from '@/components/auth/LinkingCodeSheet';
+import { SignInOptions } from '@/components/auth/SignInOptions';
+import { WelcomeHeadline } from '@/components/auth/WelcomeHeadline';
+import { WelcomeHero } from '@/components/auth/WelcomeHero';
+import { HeroScrollView } from '@/components/ui/HeroScrollView';
+import { Screen } from '@/components/ui/Screen';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useProviderSignIn } from '@/hooks/useSignIn';
+
+export function WelcomeScreen(): ReactElement {
+  const isOnline = useIsOnline();
+  const providerSignIn = useProviderSignIn();
+  const [isEmailSheetOpen, setIsEmailSheetOpen] = useState(false);
+  // An open sheet reports a lost connection beside its field and keeps what was typed.
+  const isSheetOpen = isEmailSheetOpen || providerSignIn.needsEmailCode;
+
+  return (
+    <>
+      {isOnline || isSheetOpen ? (
+        <Screen hasHero>
+          <HeroScrollView hero={<WelcomeHero />}>
+            <WelcomeHeadline />
+            <SignInOptions
+              providerSignIn={providerSignIn}
+              onSelectEmail={() => setIsEmailSheetOpen(true)}
+            />
+          </HeroScrollView>
+        </Screen>
+      ) : (
+        <OfflineScreen onConnected={providerSignIn.reset} />
+      )}
+      <EmailSignInSheet isOpen={isEmailSheetOpen} onClose={() => setIsEmailSheetOpen(false)} />
+      {providerSignIn.needsEmailCode && <LinkingCodeSheet providerSignIn={providerSignIn} />}
+    </>
+  );
+}
