@@ -21,6 +21,7 @@ from santaku.context import AppContext, Integrations
 from santaku.daily import router as daily
 from santaku.database import create_database_engine
 from santaku.errors import add_error_handlers
+from santaku.jobs import run_jobs
 from santaku.notifications import router as notifications
 from santaku.progress import router as progress
 from santaku.reports import router as reports
@@ -47,7 +48,8 @@ API_ROUTERS = (
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
-    yield
+    async with run_jobs(context):
+        yield
     await context.engine.dispose()
 
 
@@ -59,9 +61,8 @@ def create_api() -> FastAPI:
         lifespan=manage_lifespan,
         generate_unique_id_function=lambda route: to_camel(route.name),
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
-        # Both pages load their scripts from a CDN.
-        docs_url=None,
-        redoc_url=None,
+        # The documentation pages load their scripts from a CDN.
+        docs=None,
     )
     add_error_handlers(app)
     app.add_middleware(

@@ -2,6 +2,7 @@
 
 import uuid
 from datetime import datetime, timedelta
+from functools import cache
 
 import jwt
 from pydantic import SecretStr
@@ -33,16 +34,21 @@ async def revoke_session(connection: AsyncConnection, session_id: uuid.UUID) -> 
     await connection.execute(delete(AuthSession).where(AuthSession.id == session_id))
 
 
+@cache
+def load_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), TOKEN_ALGORITHM)
+
+
 def encode_session_token(session_id: uuid.UUID, secret_key: SecretStr) -> str:
     # The expiry is in the session row, where it is compared with the injected clock.
     claims = {"sid": str(session_id), "aud": TOKEN_AUDIENCE}
-    return jwt.encode(claims, secret_key.get_secret_value(), TOKEN_ALGORITHM)
+    return jwt.encode(claims, load_signing_key(secret_key), TOKEN_ALGORITHM)
 
 
 def decode_session_token(token: str, secret_key: SecretStr) -> uuid.UUID:
     try:
         claims = jwt.decode(
-            token, secret_key.get_secret_value(), [TOKEN_ALGORITHM], audience=TOKEN_AUDIENCE
+            token, load_signing_key(secret_key), [TOKEN_ALGORITHM], audience=TOKEN_AUDIENCE
         )
     except jwt.InvalidTokenError as error:
         raise SignInRequiredError from error
