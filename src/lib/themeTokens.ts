@@ -109,6 +109,7 @@ export const TEXT_VARIANTS = {
   title2: { fontSize: 20, lineHeight: 26, weight: 'heavy' },
   question: { fontSize: 26, lineHeight: 40, weight: 'bold' },
   sentence: { fontSize: 21, lineHeight: 32, weight: 'bold' },
+  sentenceSmall: { fontSize: 18, lineHeight: 27, weight: 'bold' },
   headline: { fontSize: 16, lineHeight: 22, weight: 'bold' },
   body: { fontSize: 15, lineHeight: 24, weight: 'regular' },
   label: { fontSize: 14, lineHeight: 20, weight: 'bold' },

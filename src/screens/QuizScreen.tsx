@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
 import { ExplanationPhase } from '@/components/quiz/ExplanationPhase';
 import { QuestionPhase } from '@/components/quiz/QuestionPhase';
@@ -17,6 +17,8 @@ import { useQuizSessionStore } from '@/store/quizSession';
 
 export function QuizScreen(): ReactElement | null {
   const session = useQuizSessionStore((state) => state.session);
+  const clearSession = useQuizSessionStore((state) => state.clearSession);
+  useEffect(() => clearSession, [clearSession]);
   return session && <Quiz key={session.id} session={session} />;
 }
 

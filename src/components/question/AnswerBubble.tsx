@@ -42,7 +42,7 @@ export function AnswerBubble({
     <View
       aria-hidden
       style={[
-        tw`items-center justify-center rounded-full`,
+        tw`max-w-full items-center justify-center rounded-full`,
         filledColors ? tw`bg-${filledColors.fill}` : tw`border border-borderStrong`,
         { width, height },
       ]}

@@ -2,13 +2,15 @@ import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { BLANK, fillBlank, splitWords } from '@/domain/sentence';
+import { useIsNarrowScreen } from '@/components/ui/useIsNarrowScreen';
+import { BLANK, fillBlank, splitDialogue, splitWords } from '@/domain/sentence';
 import { useTheme } from '@/lib/theme';
 import { TEXT_VARIANTS } from '@/lib/themeTokens';
 
 const BLANK_SIZES = {
   question: 'h-8.5 w-21.5 rounded-[10px] border-2',
   sentence: 'h-7 w-19 rounded-[10px] border-2',
+  sentenceSmall: 'h-6 w-16 rounded-lg border-2',
   headline: 'h-5 w-13 rounded-md border-[1.5px]',
   body: 'h-4.5 w-10 rounded-md border',
 };
@@ -34,12 +36,14 @@ export function SentenceText({
   sentence,
   answer,
   answerStyle = 'tinted',
-  variant,
+  variant: requestedVariant,
   isOnHero = false,
   isCentered = false,
   style,
 }: SentenceTextProps): ReactElement {
   const { tw } = useTheme();
+  const isNarrow = useIsNarrowScreen();
+  const variant = isNarrow && requestedVariant === 'sentence' ? 'sentenceSmall' : requestedVariant;
   const color = isOnHero ? 'onHero' : 'textPrimary';
   const textProps = { variant, color, weight: 'bold', language: 'en' } as const;
   const answerTextProps = { ...textProps, color: isOnHero ? 'accent' : 'primaryText' } as const;
@@ -98,15 +102,18 @@ export function SentenceText({
           {textAfterBlank}
         </AppText>
       ) : (
-        <View
-          aria-hidden
-          style={[
-            tw.style('flex-row flex-wrap items-center', { 'justify-center': isCentered }),
-            { columnGap: TEXT_VARIANTS[variant].fontSize * 0.28 },
-          ]}
-        >
-          {splitWords(sentence).map(renderWord)}
-        </View>
+        splitDialogue(sentence).map((line, index) => (
+          <View
+            key={index}
+            aria-hidden
+            style={[
+              tw.style('flex-row flex-wrap items-center', { 'justify-center': isCentered }),
+              { columnGap: TEXT_VARIANTS[variant].fontSize * 0.28 },
+            ]}
+          >
+            {splitWords(line).map(renderWord)}
+          </View>
+        ))
       )}
     </View>
   );

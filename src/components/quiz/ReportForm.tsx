@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import type { ProblemReport } from '@/api/generated';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
 import { Touchable } from '@/components/ui/Touchable';
@@ -50,7 +49,14 @@ export function ReportForm({
 
   return (
     <>
-      <View role="radiogroup" aria-label={t('quiz.report.categoryLabel')}>
+      <AppText variant="label" color="textSecondary" style={tw`-mb-1.5`}>
+        {t('quiz.report.categoryLabel')}
+      </AppText>
+      <View
+        role="radiogroup"
+        aria-label={t('quiz.report.categoryLabel')}
+        style={tw`flex-row flex-wrap gap-2`}
+      >
         {CATEGORIES.map((option) => (
           <Touchable
             key={option}
@@ -58,14 +64,14 @@ export function ReportForm({
             aria-checked={option === category}
             haptic="selection"
             onPress={() => changeDraft({ category: option })}
-            style={tw`flex-row items-center gap-3`}
+            style={[
+              tw`justify-center rounded-full border-2 px-4`,
+              option === category
+                ? tw`border-primary bg-primarySubtle`
+                : tw`border-transparent bg-surfaceMuted`,
+            ]}
           >
-            {option === category ? (
-              <Icon name="radio-button-on" size={24} color="primary" />
-            ) : (
-              <Icon name="radio-button-off" size={24} color="borderStrong" />
-            )}
-            <AppText weight="bold" style={tw`flex-1`}>
+            <AppText variant="label" color={option === category ? 'primaryText' : 'textPrimary'}>
               {t(`quiz.report.categories.${option}`)}
             </AppText>
           </Touchable>

@@ -32,7 +32,7 @@ export function ResultHero({ title, score }: ResultHeroProps): ReactElement {
           {title}
         </AppText>
         <ScoreRing percent={score.percent} size="large" />
-        <View style={tw`-mt-1 flex-row items-end self-stretch px-2`}>
+        <View style={tw`-mt-1 flex-row items-end self-stretch px-1`}>
           <Mascot
             height={66}
             color="mint"

@@ -40,7 +40,7 @@ export function ResultSummary({ answers }: { answers: readonly Answer[] }): Reac
         style={tw.style('flex-row flex-wrap gap-y-1.5', { 'justify-center': answeredCount < 10 })}
       >
         {answers.map(({ verdict }, index) => (
-          <View key={index} style={tw`w-[9.99%] items-center`}>
+          <View key={index} style={tw`w-[9.99%] items-center px-0.5`}>
             <AnswerBubble verdict={verdict} />
           </View>
         ))}

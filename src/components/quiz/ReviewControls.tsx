@@ -26,7 +26,7 @@ export function ReviewControls({
   const reason = useReviewReason(questionId);
   const [removedReason, setRemovedReason] = useState<ReviewReason | null>(null);
   const isStored = reason !== null;
-  const rowStyle = tw`-mt-1 min-h-11 flex-row flex-wrap items-center justify-between gap-x-2`;
+  const rowStyle = tw`-mt-1 min-h-11 flex-row items-center justify-between gap-2`;
 
   function removeItem(): void {
     setRemovedReason(reason);
@@ -40,7 +40,7 @@ export function ReviewControls({
   if (isReviewRun && isCorrect) {
     return (
       <View style={rowStyle}>
-        <AppText variant="note" color="textSecondary" aria-live="polite">
+        <AppText variant="note" color="textSecondary" aria-live="polite" style={tw`flex-1`}>
           {t(isStored ? 'quiz.review.removePrompt' : 'quiz.review.removed')}
         </AppText>
         <Button
@@ -48,6 +48,7 @@ export function ReviewControls({
           icon={isStored ? 'remove-circle' : 'arrow-undo'}
           label={t(isStored ? 'quiz.review.remove' : 'common.undo')}
           onPress={isStored ? removeItem : restoreItem}
+          style={tw`max-w-3/4`}
         />
       </View>
     );
@@ -62,7 +63,7 @@ export function ReviewControls({
         onValueChange={isStored ? removeItem : restoreItem}
       />
       {isStored && (
-        <AppText variant="caption" color="textSecondary">
+        <AppText variant="caption" color="textSecondary" style={tw`flex-1 text-right`}>
           {t('quiz.review.saved')}
         </AppText>
       )}
@@ -72,6 +73,7 @@ export function ReviewControls({
           icon="dice"
           label={t('quiz.review.addLucky')}
           onPress={() => enqueueReviewAddition(questionId, 'lucky')}
+          style={tw`shrink py-0.5`}
         />
       )}
     </View>

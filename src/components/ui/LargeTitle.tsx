@@ -29,9 +29,10 @@ export function CollapsedTitleBar({ title, isVisible }: CollapsedTitleBarProps):
   return (
     <Animated.View
       aria-hidden
-      pointerEvents={isVisible ? 'auto' : 'none'}
+
       style={[
         tw`absolute inset-x-0 top-0 min-h-11 items-center justify-center border-b border-border bg-background`,
+        !isVisible && tw`pointer-events-none`,
         fadeStyle,
       ]}
     >

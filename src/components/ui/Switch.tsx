@@ -36,7 +36,7 @@ export function Switch({
       aria-checked={value}
       haptic="selection"
       onPress={() => onValueChange(!value)}
-      style={tw`max-w-full flex-row items-center gap-2`}
+      style={tw`shrink flex-row items-center gap-2`}
     >
       <View style={tw`w-12.5 rounded-full p-[3px] ${value ? 'bg-primary' : 'bg-borderStrong'}`}>
         <Animated.View style={[tw`h-6 w-6 rounded-full bg-onPrimary`, thumbStyle]} />

@@ -21,7 +21,7 @@ export const quiz: Translation<typeof ja> = {
   verdict: { correct: 'Correct', wrong: 'Incorrect', timeout: 'Time up' },
   verdictDetail: {
     correct: 'Answered in %{seconds} s',
-    wrong: 'Now is the time to learn it',
+    wrong: 'Let’s learn it now',
     timeout: '%{seconds} s limit',
   },
   explanation: {
@@ -41,13 +41,13 @@ export const quiz: Translation<typeof ja> = {
   },
   report: {
     title: 'Report a problem',
-    categoryLabel: 'Kind of problem',
+    categoryLabel: 'What needs fixing?',
     categories: {
-      answer: 'The answer or a choice is wrong',
-      explanation: 'The explanation is wrong',
-      translation: 'The translation is wrong',
-      audio: 'The audio is wrong',
-      other: 'Something else',
+      answer: 'Answer or choices',
+      explanation: 'Explanation',
+      translation: 'Translation',
+      audio: 'Audio',
+      other: 'Other',
     },
     comment: 'Details (optional)',
     submit: 'Send report',
@@ -60,7 +60,7 @@ export const quiz: Translation<typeof ja> = {
     headlines: {
       perfect: 'Perfect!',
       high: 'Keep it up!',
-      middle: 'Nearly there!',
+      middle: 'Almost!',
       low: 'Good start',
     },
     correct: 'Correct',
