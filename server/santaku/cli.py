@@ -2,7 +2,10 @@
 
 import typer
 
+from santaku.accounts.commands import delete_account
+from santaku.billing.commands import grant_access
 from santaku.content.commands import generate_audio, seed_database
+from santaku.spreadsheets.commands import export_file, import_file
 
 app = typer.Typer(
     help="Manage Santaku's content and accounts in the database that DATABASE_URL names.",
@@ -13,3 +16,7 @@ app = typer.Typer(
 )
 app.command("seed")(seed_database)
 app.command("generate-audio")(generate_audio)
+app.command("import-questions")(import_file)
+app.command("export-questions")(export_file)
+app.command("grant-access")(grant_access)
+app.command("delete-account")(delete_account)

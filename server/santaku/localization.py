@@ -14,4 +14,14 @@ class LocalizedText:
         return self.ja if locale == "ja" else self.en
 
     def format(self, **values: object) -> "LocalizedText":
-        return LocalizedText(self.ja.format(**values), self.en.format(**values))
+        """Fill the placeholders. A value that is itself localized keeps to each language."""
+
+        def format_text(locale: Locale) -> str:
+            return self.get_text(locale).format_map(
+                {
+                    name: value.get_text(locale) if isinstance(value, LocalizedText) else value
+                    for name, value in values.items()
+                }
+            )
+
+        return LocalizedText(format_text("ja"), format_text("en"))

@@ -48,18 +48,18 @@ FIELD_ERROR_MESSAGES = {
         "単元別の問題には章と節が必要です。", "A topic question needs a chapter and a section."
     ),
     "section_not_allowed": LocalizedText(
-        "「今日の問題」には章と節を指定できません。", "A daily question has no chapter or section."
+        "「今日の1問」には章と節を指定できません。", "A daily question has no chapter or section."
     ),
     "unknown_section": LocalizedText("この節はありません。", "This section does not exist."),
     "source_required": LocalizedText(
-        "「今日の問題」には出典が必要です。", "A daily question needs a source."
+        "「今日の1問」には出典が必要です。", "A daily question needs a source."
     ),
     "invalid_date": LocalizedText(
         "2000年から2100年までの日付を 2027/1/5 の形式で入力してください。",
         "Enter a date from 2000 to 2100, written as 2027/1/5.",
     ),
     "date_not_allowed": LocalizedText(
-        "配信日を指定できるのは「今日の問題」だけです。", "Only a daily question can have a date."
+        "配信日を指定できるのは「今日の1問」だけです。", "Only a daily question can have a date."
     ),
     "draft_with_date": LocalizedText(
         "下書きには配信日を指定できません。公開にしてください。",
