@@ -1,0 +1,54 @@
+from datetime import timedelta
+
+import pytest
+from sqlalchemy import event
+
+from tests.support.clock import TODAY
+from tests.support.content import WRONG_INDEX
+
+READ_PATHS = [
+    "/chapters",
+    "/chapters/01",
+    "/chapters/01/questions",
+    "/daily/today",
+    "/daily/practice",
+    "/review",
+    "/review/summary",
+    "/progress",
+    "/drills/mixed",
+    "/drills/low-accuracy",
+]
+
+
+async def count_queries(engine, request):
+    statements = []
+
+    def record_statement(connection, cursor, statement, *details):
+        statements.append(statement)
+
+    event.listen(engine.sync_engine, "before_cursor_execute", record_statement)
+    await request
+    event.remove(engine.sync_engine, "before_cursor_execute", record_statement)
+    return len(statements)
+
+
+@pytest.mark.parametrize("path", READ_PATHS)
+async def test_query_count_does_not_grow_with_the_rows(subscriber, content, engine, clock, path):
+    query_counts = []
+    for days in (range(1), range(1, 12)):
+        for day in days:
+            question_ids = await content.add_questions(5, chapter=day + 1)
+            daily_id = await content.add_daily_question(TODAY + timedelta(days=day))
+            await subscriber.answer_all(question_ids[:4], WRONG_INDEX)
+            await subscriber.answer(daily_id, WRONG_INDEX, mode="daily")
+            clock.advance(days=1)
+        query_counts.append(await count_queries(engine, subscriber.get_json(path)))
+
+    assert query_counts[0] == query_counts[1]
+
+
+async def test_upload_takes_two_queries_for_any_batch_size(subscriber, content, engine):
+    question_ids = await content.add_questions(200)
+    await subscriber.get_json("/chapters")
+
+    assert await count_queries(engine, subscriber.answer_all(question_ids, WRONG_INDEX)) == 2
