@@ -3,12 +3,22 @@ import type { Translation } from '@/locales/types';
 
 import { access } from './access';
 import { auth } from './auth';
+import { chapter } from './chapter';
 import { common } from './common';
+import { home } from './home';
+import { paywall } from './paywall';
 import { quiz } from './quiz';
+import { settings } from './settings';
+import { study } from './study';
 
 export const en: Translation<typeof ja> = {
   access,
   auth,
+  chapter,
   common,
+  home,
+  paywall,
   quiz,
+  settings,
+  study,
 };

@@ -1,0 +1,70 @@
+import type { settings as ja } from '@/locales/ja/settings';
+import type { Translation } from '@/locales/types';
+
+export const settings: Translation<typeof ja> = {
+  title: 'Settings',
+  loadFailed: 'Couldn’t load your settings',
+  statusLoadFailed: 'Couldn’t check your plan',
+  saveFailed: 'Couldn’t save, so the change was undone. Check your connection.',
+  study: {
+    title: 'Study',
+    translation: 'Japanese translation',
+    translationNote: 'Always shown in explanations',
+    timer: 'Timer',
+    perQuestion: 'Per question',
+    range: '%{min}–%{max} s',
+    seconds: '%{count} s',
+    decrease: 'One second less',
+    increase: 'One second more',
+    autoplay: 'Audio autoplay',
+  },
+  notifications: {
+    title: 'Notifications',
+    daily: 'Daily notification',
+    time: 'Notification time',
+    denied: 'Notifications off in system settings',
+    openSystemSettings: 'Open system settings',
+  },
+  prompt: {
+    title: 'One question every morning',
+    message: 'You can change the time in Settings.',
+    previewTitle: 'Today’s question is here',
+    accept: 'Turn on notifications',
+    decline: 'Not now',
+    failed: 'Couldn’t turn on notifications',
+  },
+  display: {
+    title: 'Display',
+    language: 'Language',
+    theme: 'Theme',
+    system: 'System',
+    light: 'Light',
+    dark: 'Dark',
+  },
+  account: {
+    title: 'Account',
+    restore: 'Restore purchases',
+    restored: 'Your purchase is restored',
+    signOut: 'Sign out',
+    delete: 'Delete account',
+  },
+  signOut: {
+    title: 'Sign out?',
+    message: 'Your progress stays in your account.',
+    unsentTitle: {
+      one: '1 answer hasn’t been sent',
+      other: '%{count} answers haven’t been sent',
+    },
+    unsentMessage: 'Unsent answers count only after you sign in again on this phone.',
+  },
+  deletion: {
+    title: 'Delete your account?',
+    message: 'Your answers, review list and settings will be erased. This can’t be undone.',
+    storeTitle: 'This doesn’t cancel your subscription',
+    storeMessage: 'To stop being billed, cancel it in the store.',
+    openStore: 'Manage in the store',
+    failed: 'Couldn’t delete your account',
+  },
+  checkConnection: 'Check your connection and try again.',
+  about: { title: 'About' },
+};
