@@ -9,6 +9,8 @@ from pydantic.alias_generators import to_camel
 
 from santaku import health
 from santaku.accounts import router as accounts
+from santaku.admin.app import create_console
+from santaku.admin.page import CONSOLE_PATH
 from santaku.attempts import router as attempts
 from santaku.audio import router as audio
 from santaku.auth import router as auth
@@ -22,6 +24,7 @@ from santaku.daily import router as daily
 from santaku.database import create_database_engine
 from santaku.errors import add_error_handlers
 from santaku.jobs import run_jobs
+from santaku.legal import router as legal
 from santaku.notifications import router as notifications
 from santaku.progress import router as progress
 from santaku.reports import router as reports
@@ -42,6 +45,7 @@ API_ROUTERS = (
     progress.router,
     reports.router,
     health.router,
+    legal.router,
 )
 
 
@@ -81,4 +85,5 @@ def create_app(config: AppConfig, integrations: Integrations) -> FastAPI:
         engine=create_database_engine(config.database_url),
         catalog_cache=CatalogCache(),
     )
+    app.mount(CONSOLE_PATH, create_console(app.state.context))
     return app

@@ -3,8 +3,8 @@
 from pathlib import Path
 from typing import Literal
 
-from pydantic import EmailStr, Field, SecretStr
-from pydantic_settings import BaseSettings
+from pydantic import EmailStr, Field, HttpUrl, PositiveInt, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
 
 SERVER_DIRECTORY = Path(__file__).parent.parent
 CONTENT_DIRECTORY = SERVER_DIRECTORY / "content"
@@ -32,3 +32,15 @@ class SmtpConfig(BaseSettings):
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
     mail_from: EmailStr
+
+
+class ReleaseConfig(AppConfig, SmtpConfig):
+    model_config = SettingsConfigDict(env_ignore_empty=True)
+
+    listen_address: str = "127.0.0.1"
+    port: int = 8000
+    web_concurrency: PositiveInt = 1
+    forwarded_allow_ips: str = "127.0.0.1"
+    ios_bundle_id: str = "app.santaku"
+    google_client_ids: list[str] = []
+    push_gateway_url: HttpUrl | None = None

@@ -8,7 +8,8 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from santaku.accounts.models import User, UserSettings
 from santaku.accounts.schemas import Settings, SettingsUpdate
-from santaku.errors import SignInRequiredError
+from santaku.auth.addresses import normalize_email
+from santaku.errors import NotFoundError, SignInRequiredError
 from santaku.notifications.schedule import get_next_occurrence
 
 
@@ -25,6 +26,13 @@ async def find_or_create_user(
     )
     user_id = result.scalar_one()
     await connection.execute(insert(UserSettings).values(user_id=user_id).on_conflict_do_nothing())
+    return user_id
+
+
+async def get_user_id(connection: AsyncConnection, email: str) -> uuid.UUID:
+    user_id = await connection.scalar(select(User.id).where(User.email == normalize_email(email)))
+    if user_id is None:
+        raise NotFoundError(f"No account has the address {email}.")
     return user_id
 
 

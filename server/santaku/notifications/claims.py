@@ -106,13 +106,14 @@ async def release_claims(
     connection: AsyncConnection, claims: Sequence[Claim], now: datetime
 ) -> None:
     """Make the learners due again after RETRY_DELAY."""
-    await reschedule_learners(connection, {claim.user_id: now + RETRY_DELAY for claim in claims})
+    user_ids = [claim.user_id for claim in claims]
+    # Users first, in the same order of tables as account deletion.
     await connection.execute(
-        DELETE_RECORDS,
-        {
-            "user_ids": [claim.user_id for claim in claims],
-            "dates": [claim.local_date for claim in claims],
-        },
+        select(User.id).where(User.id.in_(user_ids)).with_for_update(read=True, key_share=True)
+    )
+    await reschedule_learners(connection, dict.fromkeys(user_ids, now + RETRY_DELAY))
+    await connection.execute(
+        DELETE_RECORDS, {"user_ids": user_ids, "dates": [claim.local_date for claim in claims]}
     )
 
 

@@ -1,0 +1,72 @@
+"""The release server: `python -m santaku.main`."""
+
+import sys
+
+import httpx
+import uvicorn
+from fastapi import FastAPI
+from pydantic import ValidationError
+
+from santaku.app import create_app
+from santaku.auth.identity_tokens import JwksIdentityVerifier
+from santaku.auth.mail import SmtpMailSender
+from santaku.billing.store import UnavailableReceiptVerifier
+from santaku.clock import get_system_time
+from santaku.config import ReleaseConfig
+from santaku.context import Integrations
+from santaku.logs import configure_logging
+from santaku.notifications.gorush import GorushSender
+
+
+def load_release_config() -> ReleaseConfig:
+    """Exit with the names of the missing or invalid settings, and never their values."""
+    try:
+        return ReleaseConfig()
+    except ValidationError as error:
+        problems = [
+            f"  {str(detail['loc'][0]).upper()}: {detail['msg']}" for detail in error.errors()
+        ]
+        sys.exit("\n".join(["Cannot start. See docs/deployment.md for these settings:", *problems]))
+
+
+def create_push_sender(config: ReleaseConfig) -> GorushSender | None:
+    if config.push_gateway_url is None:
+        return None
+    client = httpx.AsyncClient(base_url=str(config.push_gateway_url))
+    return GorushSender(client, config.ios_bundle_id)
+
+
+def create_release_app() -> FastAPI:
+    configure_logging()
+    config = load_release_config()
+    return create_app(
+        config,
+        Integrations(
+            clock=get_system_time,
+            mail_sender=SmtpMailSender(config),
+            identity_verifier=JwksIdentityVerifier(
+                {"apple": [config.ios_bundle_id], "google": config.google_client_ids}
+            ),
+            receipt_verifier=UnavailableReceiptVerifier(),
+            push_sender=create_push_sender(config),
+        ),
+    )
+
+
+def run_release_server() -> None:
+    # Checked before any worker starts, so that the failure is one message and one exit status.
+    config = load_release_config()
+    configure_logging()
+    uvicorn.run(
+        "santaku.main:create_release_app",
+        factory=True,
+        host=config.listen_address,
+        port=config.port,
+        workers=config.web_concurrency,
+        forwarded_allow_ips=config.forwarded_allow_ips,
+        log_config=None,
+    )
+
+
+if __name__ == "__main__":
+    run_release_server()
