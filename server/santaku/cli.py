@@ -3,6 +3,7 @@
 import typer
 
 from santaku.accounts.commands import delete_account
+from santaku.admin.commands import run_add_editor, run_remove_editor
 from santaku.billing.commands import grant_access
 from santaku.content.commands import generate_audio, seed_database
 from santaku.spreadsheets.commands import export_file, import_file
@@ -18,5 +19,7 @@ app.command("seed")(seed_database)
 app.command("generate-audio")(generate_audio)
 app.command("import-questions")(import_file)
 app.command("export-questions")(export_file)
+app.command("add-editor")(run_add_editor)
+app.command("remove-editor")(run_remove_editor)
 app.command("grant-access")(grant_access)
 app.command("delete-account")(delete_account)
