@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Mark } from '@/components/mascots/Mark';
+import { AppText } from '@/components/ui/AppText';
+import { useIsNarrowScreen } from '@/components/ui/useIsNarrowScreen';
+import { getDayPeriod } from '@/domain/dates';
+import { useNow } from '@/hooks/useNow';
+import { formatDate } from '@/lib/format';
+import { useTranslation } from '@/lib/i18n';
+import { useTheme } from '@/lib/theme';
+
+export function HomeHeader({ trailing }: { trailing: ReactNode }): ReactElement {
+  const { tw } = useTheme();
+  const { t, locale } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
+  const now = useNow();
+  return (
+    <View style={tw`flex-row items-center gap-2.5 pb-1 pt-3`}>
+      <Mark />
+      <View style={tw`flex-1`}>
+        <AppText variant="caption" color="textSecondary">
+          {formatDate(now, 'monthDayWeekday', locale)}
+        </AppText>
+        <AppText role="heading" variant={isNarrow ? 'label' : 'title2'} weight="heavy">
+          {t(`home.greeting.${getDayPeriod(now)}`)}
+        </AppText>
+      </View>
+      {trailing}
+    </View>
+  );
+}

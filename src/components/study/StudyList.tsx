@@ -1,0 +1,48 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { RefreshControl } from 'react-native';
+
+import { FailureSnackbar } from '@/components/study/FailureSnackbar';
+import { CollapsedTitleBar } from '@/components/ui/LargeTitle';
+import { useBottomInset } from '@/components/ui/useBottomInset';
+import { useScrollThreshold } from '@/components/ui/useScrollThreshold';
+import { useRefresh } from '@/hooks/useRefresh';
+import { useTheme } from '@/lib/theme';
+
+interface StudyListProps<Item> extends FlashListProps<Item> {
+  /** Pinned to the top once the list's header has scrolled away. */
+  collapsedTitle?: string;
+}
+
+/** A Screen's virtualized content, with the screen padding and pull to refresh. */
+export function StudyList<Item>({
+  collapsedTitle,
+  ...listProps
+}: StudyListProps<Item>): ReactElement {
+  const { tw, colors } = useTheme();
+  const bottomInset = useBottomInset();
+  const { isPastThreshold, onScroll } = useScrollThreshold();
+  const refresh = useRefresh();
+  return (
+    <>
+      <FlashList
+        contentContainerStyle={tw.style('px-5', { paddingBottom: bottomInset })}
+        // Keeping a row in position would scroll the header whenever its height changes.
+        maintainVisibleContentPosition={{ disabled: true }}
+        onScroll={onScroll}
+        refreshControl={
+          <RefreshControl
+            refreshing={refresh.isPending}
+            onRefresh={() => refresh.mutate()}
+            tintColor={colors.primary}
+            colors={[colors.primary]}
+            progressBackgroundColor={colors.surface}
+          />
+        }
+        {...listProps}
+      />
+      {collapsedTitle && <CollapsedTitleBar title={collapsedTitle} isVisible={isPastThreshold} />}
+      <FailureSnackbar request={refresh} />
+    </>
+  );
+}

@@ -1,0 +1,15 @@
+export const study = {
+  tabs: { Home: 'ホーム', Review: '復習', Progress: '記録', Settings: '設定' },
+  practiceCollection: '総合演習',
+  storedCount: '%{count}問を保存中',
+  correct: '正解',
+  correctOfAnswered: '%{answeredCount}問中%{correctCount}問正解',
+  notStarted: '未解答',
+  mastered: '習得',
+  solved: '解答済み',
+  unsolved: '未解答',
+  streak: '%{count}日連続',
+  startChapter: '第%{order}章をはじめる',
+  continueChapter: '第%{order}章のつづきを解く',
+  noQuestions: 'いま出題できる問題がありません',
+};

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import { isForbidden } from '@/api/errors';
+import { ChapterContent } from '@/components/chapter/ChapterContent';
+import { ChapterSkeleton } from '@/components/chapter/ChapterSkeleton';
+import { StartControls } from '@/components/chapter/StartControls';
+import { QueryBoundary } from '@/components/QueryBoundary';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useChapter, useChapterQuestions } from '@/hooks/useChapters';
+import type { RootScreenProps } from '@/navigation/types';
+
+export function ChapterDetailScreen({
+  navigation,
+  route,
+}: RootScreenProps<'ChapterDetail'>): ReactElement {
+  const { chapterId } = route.params;
+  const queries = [useChapter(chapterId), useChapterQuestions(chapterId)] as const;
+  const [{ data: chapter }, { data: questions = [] }] = queries;
+  const hasFailed = queries.some((query) => query.isLoadingError || isForbidden(query.error));
+  const canStart = !hasFailed && chapter !== undefined && questions.length > 0;
+  return (
+    <Screen
+      hasHero={!hasFailed}
+      header={<ScreenHeader onBack={navigation.goBack} />}
+      footer={canStart && <StartControls questions={questions} resumeIndex={chapter.resumeIndex} />}
+    >
+      <QueryBoundary queries={queries} skeleton={<ChapterSkeleton chapterId={chapterId} />}>
+        {([loadedChapter]) => <ChapterContent chapter={loadedChapter} questions={questions} />}
+      </QueryBoundary>
+    </Screen>
+  );
+}
