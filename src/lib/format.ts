@@ -9,6 +9,7 @@ import type { Locale, Translator } from '@/lib/i18n';
 const DATE_FNS_LOCALES = { ja, en: enUS };
 
 const DATE_PATTERNS = {
+  day: { ja: 'd', en: 'd' },
   weekday: { ja: 'EEE', en: 'EEE' },
   monthDay: { ja: 'M月d日', en: 'MMM d' },
   monthDayWeekday: { ja: 'M月d日（EEE）', en: 'EEE, MMM d' },

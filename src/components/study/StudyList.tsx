@@ -1,8 +1,8 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { RefreshControl } from 'react-native';
 
 import { FailureSnackbar } from '@/components/study/FailureSnackbar';
+import { useRefreshControl } from '@/components/study/useRefreshControl';
 import { CollapsedTitleBar } from '@/components/ui/LargeTitle';
 import { useBottomInset } from '@/components/ui/useBottomInset';
 import { useScrollThreshold } from '@/components/ui/useScrollThreshold';
@@ -19,10 +19,11 @@ export function StudyList<Item>({
   collapsedTitle,
   ...listProps
 }: StudyListProps<Item>): ReactElement {
-  const { tw, colors } = useTheme();
+  const { tw } = useTheme();
   const bottomInset = useBottomInset();
   const { isPastThreshold, onScroll } = useScrollThreshold();
   const refresh = useRefresh();
+  const refreshControl = useRefreshControl(refresh);
   return (
     <>
       <FlashList
@@ -30,15 +31,7 @@ export function StudyList<Item>({
         // Keeping a row in position would scroll the header whenever its height changes.
         maintainVisibleContentPosition={{ disabled: true }}
         onScroll={onScroll}
-        refreshControl={
-          <RefreshControl
-            refreshing={refresh.isPending}
-            onRefresh={() => refresh.mutate()}
-            tintColor={colors.primary}
-            colors={[colors.primary]}
-            progressBackgroundColor={colors.surface}
-          />
-        }
+        refreshControl={refreshControl}
         {...listProps}
       />
       {collapsedTitle && <CollapsedTitleBar title={collapsedTitle} isVisible={isPastThreshold} />}

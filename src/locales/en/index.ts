@@ -7,7 +7,10 @@ import { chapter } from './chapter';
 import { common } from './common';
 import { home } from './home';
 import { paywall } from './paywall';
+import { practice } from './practice';
+import { progress } from './progress';
 import { quiz } from './quiz';
+import { review } from './review';
 import { settings } from './settings';
 import { study } from './study';
 
@@ -18,7 +21,10 @@ export const en: Translation<typeof ja> = {
   common,
   home,
   paywall,
+  practice,
+  progress,
   quiz,
+  review,
   settings,
   study,
 };

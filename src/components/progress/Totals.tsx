@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Chapter, Progress } from '@/api/generated';
+import { Card } from '@/components/ui/Card';
+import { Statistic } from '@/components/ui/Statistic';
+import { getScorePercent } from '@/domain/score';
+import { formatNumber } from '@/lib/format';
+import { useTranslation } from '@/lib/i18n';
+import { useTheme } from '@/lib/theme';
+
+interface TotalsProps {
+  progress: Progress;
+  chapters: Chapter[];
+}
+
+export function Totals({
+  progress: { answeredCount, correctCount },
+  chapters,
+}: TotalsProps): ReactElement {
+  const { tw } = useTheme();
+  const { t, locale } = useTranslation();
+  const statistics = [
+    {
+      label: t('progress.totals.answered'),
+      value: formatNumber(answeredCount, locale),
+      unit: t('progress.totals.questionUnit'),
+    },
+    { label: t('common.score'), value: getScorePercent(correctCount, answeredCount), unit: '%' },
+    {
+      label: t('progress.totals.mastered'),
+      value: chapters.filter(({ isMastered }) => isMastered).length,
+      unit: `/ ${chapters.length}`,
+    },
+  ];
+  return (
+    <View style={tw`flex-row gap-2`}>
+      {statistics.map((statistic) => (
+        <Card key={statistic.label} style={tw`flex-1 px-1 py-2.5`}>
+          <Statistic {...statistic} />
+        </Card>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import type { ReviewGroupRow } from '@/domain/reviewList';
+import { formatChapterTitle } from '@/lib/format';
+import { useTranslation } from '@/lib/i18n';
+import { useTheme } from '@/lib/theme';
+
+interface ReviewGroupHeaderProps {
+  group: ReviewGroupRow;
+  onSolve: () => void;
+}
+
+export function ReviewGroupHeader({
+  group: { chapter, items },
+  onSolve,
+}: ReviewGroupHeaderProps): ReactElement {
+  const { tw } = useTheme();
+  const translator = useTranslation();
+  const { t } = translator;
+  const title = chapter ? formatChapterTitle(chapter, translator) : t('review.dailyGroup');
+  const actionLabel = t(chapter ? 'review.solveChapter' : 'review.solveDaily');
+  return (
+    <View style={tw`flex-row items-center gap-3 pb-1.5 pt-3`}>
+      <View style={tw`flex-1 flex-row flex-wrap items-baseline gap-x-2`}>
+        <AppText role="heading" variant="headline">
+          {title}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {t('common.questionCount', { count: items.length })}
+        </AppText>
+      </View>
+      <Button
+        variant="text"
+        icon="play-circle"
+        label={actionLabel}
+        aria-label={`${actionLabel}, ${title}`}
+        onPress={onSolve}
+        style={tw`max-w-1/2`}
+      />
+    </View>
+  );
+}

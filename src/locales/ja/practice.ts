@@ -1,0 +1,12 @@
+export const practice = {
+  introduction: '毎朝届く「今日の1問」が、ここにたまっていきます。',
+  today: '今日',
+  pastCount: '過去の%{count}問',
+  solvedWith: '解答済み・%{verdict}',
+  unlock: '過去の問題をすべてひらく',
+  firstDay: {
+    title: '明日から1問ずつ増えていきます',
+    message: '解き逃した問題も、ここに残ります。',
+  },
+  emptyTitle: 'まだ問題が届いていません',
+};

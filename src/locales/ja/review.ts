@@ -1,0 +1,27 @@
+export const review = {
+  dueToday: '今日が復習日',
+  dueTomorrow: '明日',
+  dueInDays: '%{count}日後',
+  nothingDue: '今日の復習は完了',
+  questionUnit: '問',
+  storedTotal: '／ 保存中 %{count}問',
+  summary: '今日が復習日の問題 %{dueCount}問、保存中 %{storedCount}問',
+  solveAll: 'すべて解く',
+  random: 'ランダム',
+  solveChapter: 'この章を解く',
+  solveDaily: 'まとめて解く',
+  dailyGroup: '今日の1問',
+  reasons: { wrong: '不正解', lucky: 'まぐれ正解' },
+  delete: '削除',
+  deleted: '復習から削除しました',
+  empty: {
+    title: '復習する問題はありません',
+    message: '間違えた問題と「まぐれ正解」の問題が\nここに集まります。',
+  },
+  locked: {
+    title: '%{count}問を保存しています',
+    emptyTitle: '苦手だけを、何度でも',
+    message: '間違えた問題と「まぐれ正解」の問題は、\nプレミアムで何度でも解き直せます。',
+    unlock: '復習リストをひらく',
+  },
+};

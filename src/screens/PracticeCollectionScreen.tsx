@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+
+import { RestingIllustration } from '@/components/mascots/RestingIllustration';
+import { PracticeList } from '@/components/practice/PracticeList';
+import { PracticeSkeleton } from '@/components/practice/PracticeSkeleton';
+import { QueryBoundary } from '@/components/QueryBoundary';
+import { StudyPrompt } from '@/components/study/StudyPrompt';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { usePracticeEntries } from '@/hooks/useDaily';
+import { useTranslation } from '@/lib/i18n';
+import type { RootScreenProps } from '@/navigation/types';
+
+export function PracticeCollectionScreen({
+  navigation,
+}: RootScreenProps<'PracticeCollection'>): ReactElement {
+  const { t } = useTranslation();
+  const entriesQuery = usePracticeEntries();
+  return (
+    <Screen
+      header={<ScreenHeader title={t('study.practiceCollection')} onBack={navigation.goBack} />}
+      footer={
+        entriesQuery.data?.some(({ isLocked }) => isLocked) && (
+          <Button
+            variant="accent"
+            icon="lock-open"
+            label={t('practice.unlock')}
+            onPress={() => navigation.navigate('Paywall')}
+          />
+        )
+      }
+    >
+      <QueryBoundary queries={[entriesQuery]} skeleton={<PracticeSkeleton />}>
+        {([entries]) =>
+          entries.length > 0 ? (
+            <PracticeList entries={entries} />
+          ) : (
+            <StudyPrompt
+              illustration={<RestingIllustration />}
+              title={t('practice.emptyTitle')}
+              message={t('practice.introduction')}
+            />
+          )
+        }
+      </QueryBoundary>
+    </Screen>
+  );
+}
