@@ -44,7 +44,7 @@ INSTRUCTIONS_AND_EXAMPLES = {
         "",
     ),
     "chapter": (NUMBER_OR_TITLE, "1"),
-    "section_id": (NUMBER_OR_TITLE, "2"),
+    "section_id": (NUMBER_OR_TITLE, "1"),
     "sentence": (
         LocalizedText(
             "必須。空所を ___ か（　）で1つ入れます。", "Required. Write one blank as ___ or ( )."

@@ -51,10 +51,12 @@ class ParsedRow:
 
 
 def parse_row(row: TableRow, snapshot: ContentSnapshot, sections: SectionIndex) -> ParsedRow:
+    """A column that the file lacks keeps its stored value."""
     parsed = ParsedRow(row)
     current = find_stored_question(row, snapshot)
-    cells = merge_cells(row, current, snapshot) if current else row.cells
-    for key, cell in cells.items():
+    stored_cells = format_cells(current, snapshot, "en") if current else {}
+    new_cells = select_changed_cells(row, stored_cells) if current else row.cells
+    for key, cell in new_cells.items():
         if key != "publish_date" and (
             isinstance(cell, date) or (key == "id" and is_slashed_date(cell))
         ):
@@ -62,6 +64,7 @@ def parse_row(row: TableRow, snapshot: ContentSnapshot, sections: SectionIndex) 
         elif cell in ERROR_CODES:
             parsed.add_error(key, errors.FORMULA_ERROR.format(value=cell))
 
+    cells = stored_cells | new_cells
     texts = {column.key: str(cells.get(column.key, "")) for column in COLUMNS}
     try:
         question = parse_question(convert_texts(texts, sections, parsed))
@@ -92,11 +95,7 @@ def find_stored_question(row: TableRow, snapshot: ContentSnapshot) -> StoredQues
     return question if is_confirmed else None
 
 
-def merge_cells(
-    row: TableRow, current: StoredQuestion, snapshot: ContentSnapshot
-) -> dict[str, Cell]:
-    """Return the row's cells, completed from `current` where the file has no such column."""
-    stored_cells = format_cells(current, snapshot, "en")
+def select_changed_cells(row: TableRow, stored_cells: Mapping[str, Cell]) -> dict[str, Cell]:
     changed_cells = {
         key: cell
         for key, cell in row.cells.items()
@@ -109,7 +108,7 @@ def merge_cells(
         column.key in changed_cells for column in CHOICE_COLUMNS
     ):
         changed_cells["correct_index"] = ""
-    return stored_cells | changed_cells
+    return changed_cells
 
 
 def is_equivalent(cell: Cell, stored_cell: Cell) -> bool:

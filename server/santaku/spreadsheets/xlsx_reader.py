@@ -6,7 +6,8 @@ from contextlib import closing
 from datetime import date, datetime, time
 
 from openpyxl import load_workbook
-from openpyxl.cell.read_only import EmptyCell, ReadOnlyCell
+from openpyxl.cell import Cell as WorkbookCell
+from openpyxl.cell import MergedCell
 
 from santaku.spreadsheets.errors import (
     TOO_MANY_ROWS,
@@ -18,6 +19,7 @@ from santaku.spreadsheets.limits import (
     MAX_CHARACTER_COUNT,
     MAX_COLUMN_COUNT,
     MAX_EXPANDED_BYTES,
+    MAX_FORMATTED_ROW_COUNT,
     MAX_NONEMPTY_ROW_COUNT,
     MAX_XML_TAG_COUNT,
 )
@@ -61,7 +63,7 @@ def check_expanded_size(data: bytes) -> None:
             with archive.open(entry) as file:
                 content = file.read(entry.file_size)
             tag_count += content.count(b"<")
-            if tag_count > MAX_XML_TAG_COUNT:
+            if tag_count > MAX_XML_TAG_COUNT or content.count(b"<row") > MAX_FORMATTED_ROW_COUNT:
                 raise UnreadableFileError(WORKBOOK_TOO_LARGE)
             row_count += sum(b"</v>" in row or b"</is>" in row for row in content.split(b"</row>"))
     if row_count > MAX_NONEMPTY_ROW_COUNT:
@@ -85,24 +87,22 @@ def generate_sheets(data: bytes) -> Iterator[Sheet]:
                 yield Sheet(worksheet.title, collect_rows(generate_rows(rows)))
 
 
-def generate_rows(rows: Iterable[tuple[ReadOnlyCell | EmptyCell, ...]]) -> Iterator[SheetRow]:
-    # A sheet can have a million empty rows, and comparing one is far faster than converting it.
+def generate_rows(rows: Iterable[tuple[WorkbookCell | MergedCell, ...]]) -> Iterator[SheetRow]:
+    # Absent rows, of which there can be a million, all arrive as the same tuple.
     empty_row = None
     for row_number, row in enumerate(rows, start=1):
-        if row == empty_row:
+        if row is empty_row:
             continue
-        cells = [convert_cell(cell) if isinstance(cell, ReadOnlyCell) else "" for cell in row]
+        cells = ["" if cell.value is None else convert_cell(cell) for cell in row]
         if any(cells):
             yield SheetRow(row_number, cells)
         else:
             empty_row = row
 
 
-def convert_cell(cell: ReadOnlyCell) -> Cell:
+def convert_cell(cell: WorkbookCell | MergedCell) -> Cell:
     """Return the text that Excel shows, for the values that typed text can turn into."""
     match cell.value:
-        case None:
-            return ""
         case str(text):
             return text.replace(ESCAPED_CARRIAGE_RETURN, "\r").strip()
         case bool(flag):
