@@ -18,9 +18,5 @@ interface PromptState extends NotificationState {
 
 /** After a denial, accepting the prompt could not switch anything on. */
 export function canOfferNotifications(state: PromptState): boolean {
-  return (
-    !state.hasBeenAsked &&
-    state.permission !== 'denied' &&
-    !isReceivingNotifications(state)
-  );
+  return !state.hasBeenAsked && state.permission !== 'denied' && !isReceivingNotifications(state);
 }

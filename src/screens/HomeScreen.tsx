@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { HomeContent } from '@/components/home/HomeContent';
 import { HomeSkeleton } from '@/components/home/HomeSkeleton';
+import { NotificationPrompt } from '@/components/notifications/NotificationPrompt';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { Screen } from '@/components/ui/Screen';
 import { useChapters } from '@/hooks/useChapters';
@@ -17,6 +18,7 @@ export function HomeScreen(): ReactElement {
           <HomeContent chapters={chapters} daily={daily} progress={progress} />
         )}
       </QueryBoundary>
+      <NotificationPrompt />
     </Screen>
   );
 }

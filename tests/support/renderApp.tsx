@@ -5,6 +5,7 @@ import { AppState, type AppStateStatus } from 'react-native';
 import { App } from '@/App';
 import { useAuthStore } from '@/store/auth';
 import { useEntitlementStore } from '@/store/entitlement';
+import { useNotificationPromptStore } from '@/store/notificationPrompt';
 import { useOutboxStore } from '@/store/outbox';
 import { usePreferencesStore } from '@/store/preferences';
 import { useQuizSessionStore } from '@/store/quizSession';
@@ -41,6 +42,7 @@ beforeEach(async () => {
 function resetStores(): void {
   useAuthStore.setState(useAuthStore.getInitialState());
   useEntitlementStore.setState(useEntitlementStore.getInitialState());
+  useNotificationPromptStore.setState(useNotificationPromptStore.getInitialState());
   useOutboxStore.setState(useOutboxStore.getInitialState());
   usePreferencesStore.setState(usePreferencesStore.getInitialState());
   useQuizSessionStore.setState(useQuizSessionStore.getInitialState());
@@ -78,6 +80,7 @@ export async function restartApp(app: TestApp): Promise<void> {
   const storedPairs = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   resetStores();
   await AsyncStorage.multiSet(storedPairs as [string, string][]);
+  await useNotificationPromptStore.persist.rehydrate();
   await useRunHistoryStore.persist.rehydrate();
   await launchApp(app);
 }

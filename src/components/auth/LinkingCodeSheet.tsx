@@ -8,7 +8,7 @@ import { useTranslation } from '@/lib/i18n';
 import { CodeForm } from './CodeForm';
 
 /** The `email_code_required` response, unlike a code request's, states no interval. */
-const RESEND_INTERVAL_MS = 60_000;
+const RESEND_INTERVAL_MS = 30_000;
 
 const getNextResendTime = (): number => Date.now() + RESEND_INTERVAL_MS;
 

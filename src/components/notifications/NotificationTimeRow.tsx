@@ -5,7 +5,9 @@ import { useTranslation } from '@/lib/i18n';
 import { useServices } from '@/services/context';
 import type { TimePickerProps } from '@/services/types';
 
-export function NotificationTimeRow(props: Pick<TimePickerProps, 'value' | 'onChange'>): ReactElement {
+export function NotificationTimeRow(
+  props: Pick<TimePickerProps, 'value' | 'onChange'>,
+): ReactElement {
   const { t } = useTranslation();
   const { TimePicker } = useServices();
   const title = t('settings.notifications.time');

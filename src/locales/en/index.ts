@@ -3,6 +3,7 @@ import type { Translation } from '@/locales/types';
 
 import { access } from './access';
 import { auth } from './auth';
+import { builder } from './builder';
 import { chapter } from './chapter';
 import { common } from './common';
 import { home } from './home';
@@ -17,6 +18,7 @@ import { study } from './study';
 export const en: Translation<typeof ja> = {
   access,
   auth,
+  builder,
   chapter,
   common,
   home,

@@ -1,5 +1,6 @@
 import { access } from './access';
 import { auth } from './auth';
+import { builder } from './builder';
 import { chapter } from './chapter';
 import { common } from './common';
 import { home } from './home';
@@ -14,6 +15,7 @@ import { study } from './study';
 export const ja = {
   access,
   auth,
+  builder,
   chapter,
   common,
   home,

@@ -68,7 +68,10 @@ export const paywall = {
     trial: { title: '無料体験中' },
     active: { title: 'プレミアム利用中' },
     grace: { title: 'お支払いを確認できません' },
-    expired: { title: 'プレミアムは終了しました', detail: '学習の記録はそのまま。いつでも再開できます' },
+    expired: {
+      title: 'プレミアムは終了しました',
+      detail: '学習の記録はそのまま。いつでも再開できます',
+    },
     chargesOn: '%{date}からお支払い開始',
     renewsOn: '次回の更新日 %{date}',
     endsOn: '%{date}まで利用できます',

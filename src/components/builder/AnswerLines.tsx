@@ -1,0 +1,55 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { BuilderAnswer, Tile } from '@/domain/sentenceBuilder';
+import { useTranslation } from '@/lib/i18n';
+import { useTheme } from '@/lib/theme';
+
+import { useTileMetrics, WordTile } from './WordTile';
+
+interface AnswerLinesProps {
+  tiles: readonly Tile[];
+  minHeight: number;
+  /** Locks the tiles and marks the misplaced ones. */
+  answer?: BuilderAnswer;
+  onRemove: (tile: Tile) => void;
+}
+
+export function AnswerLines({
+  tiles,
+  minHeight,
+  answer,
+  onRemove,
+}: AnswerLinesProps): ReactElement {
+  const { tw } = useTheme();
+  const { t } = useTranslation();
+  const { rowHeight, gap } = useTileMetrics();
+  const [lineCount, setLineCount] = useState(1);
+  return (
+    <View
+      role="group"
+      aria-label={t('builder.answer')}
+      onLayout={(event) => setLineCount(Math.round(event.nativeEvent.layout.height / rowHeight))}
+      style={[
+        tw`flex-row flex-wrap content-start`,
+        { columnGap: gap, minHeight: Math.max(minHeight, rowHeight) },
+      ]}
+    >
+      <View style={tw`absolute inset-0 overflow-hidden`}>
+        {Array.from({ length: lineCount }, (_, index) => (
+          <View key={index} style={[tw`border-b-2 border-border`, { height: rowHeight }]} />
+        ))}
+      </View>
+      {tiles.map((tile) => (
+        <WordTile
+          key={tile.id}
+          word={tile.word}
+          appearance={answer?.misplacedTileIds.includes(tile.id) ? 'misplaced' : 'normal'}
+          hint={t('builder.removeHint')}
+          isDisabled={answer !== undefined}
+          onPress={() => onRemove(tile)}
+        />
+      ))}
+    </View>
+  );
+}
