@@ -42,5 +42,8 @@ class ReleaseConfig(AppConfig, SmtpConfig):
     web_concurrency: PositiveInt = 1
     forwarded_allow_ips: str = "127.0.0.1"
     ios_bundle_id: str = "app.santaku"
-    google_client_ids: list[str] = []
+    google_client_ids: str = ""
     push_gateway_url: HttpUrl | None = None
+
+    def list_google_client_ids(self) -> list[str]:
+        return self.google_client_ids.replace(",", " ").split()

@@ -39,9 +39,16 @@ def describe_exception(_logger: WrappedLogger, _method: str, event: EventDict) -
 
 def describe_request(_logger: WrappedLogger, _method: str, event: EventDict) -> EventDict:
     """Replace uvicorn's access line by fields, without the client address and the query."""
+    arguments = event.pop("positional_args", ())
     if event["logger"] == "uvicorn.access":
-        _client, method, target, _version, status = event["_record"].args
+        _client, method, target, _version, status = arguments
         event.update(event="request", method=method, path=target.partition("?")[0], status=status)
+    return event
+
+
+def drop_color_message(_logger: WrappedLogger, _method: str, event: EventDict) -> EventDict:
+    """Remove the copy with terminal escape codes that uvicorn attaches to some messages."""
+    event.pop("color_message", None)
     return event
 
 
@@ -61,6 +68,7 @@ def configure_logging() -> None:
     handler = logging.StreamHandler(sys.stdout)
     handler.setFormatter(
         structlog.stdlib.ProcessorFormatter(
+            pass_foreign_args=True,
             processors=[
                 structlog.stdlib.add_log_level,
                 structlog.stdlib.add_logger_name,
@@ -68,13 +76,16 @@ def configure_logging() -> None:
                 structlog.processors.TimeStamper(fmt="iso"),
                 describe_exception,
                 describe_request,
+                drop_color_message,
                 structlog.stdlib.ProcessorFormatter.remove_processors_meta,
                 redact_text,
                 structlog.processors.JSONRenderer(),
-            ]
+            ],
         )
     )
     logging.basicConfig(handlers=[handler], level=logging.INFO, force=True)
     logging.captureWarnings(True)
+    # The report of a failed log call would print its arguments unredacted.
+    logging.raiseExceptions = False
     for name in QUIET_LOGGERS:
         logging.getLogger(name).setLevel(logging.WARNING)

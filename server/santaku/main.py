@@ -45,7 +45,7 @@ def create_release_app() -> FastAPI:
             clock=get_system_time,
             mail_sender=SmtpMailSender(config),
             identity_verifier=JwksIdentityVerifier(
-                {"apple": [config.ios_bundle_id], "google": config.google_client_ids}
+                {"apple": [config.ios_bundle_id], "google": config.list_google_client_ids()}
             ),
             receipt_verifier=UnavailableReceiptVerifier(),
             push_sender=create_push_sender(config),

@@ -6,6 +6,7 @@ from sqlalchemy import delete
 
 from santaku.admin.models import EditorSession, PendingImport
 from santaku.auth.models import AuthSession, EmailCode, RateCounter
+from santaku.clock import get_jst_date
 from santaku.context import AppContext
 from santaku.notifications.models import NotificationRecord
 
@@ -22,7 +23,7 @@ NOTIFICATION_RECORD_RETENTION = timedelta(days=3)
 
 async def purge_expired_rows(context: AppContext) -> None:
     now = context.integrations.clock()
-    oldest_date = (now - NOTIFICATION_RECORD_RETENTION).date()
+    oldest_date = get_jst_date(now - NOTIFICATION_RECORD_RETENTION)
     statements = [
         *(delete(column.class_).where(column <= now) for column in EXPIRING_COLUMNS),
         delete(NotificationRecord).where(NotificationRecord.local_date < oldest_date),

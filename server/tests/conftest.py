@@ -13,6 +13,7 @@ from santaku.models import metadata
 from tests.support.clock import ManualClock
 from tests.support.content import ContentFactory
 from tests.support.learners import ApiClient, create_learner
+from tests.support.sign_in import EmailSignIn
 from tests.support.store import ScriptedStore
 
 DELETE_ALL_ROWS = text(
@@ -102,6 +103,11 @@ def content(engine):
 def client(app):
     """A client that is not signed in."""
     return ApiClient(app)
+
+
+@pytest.fixture
+def email_sign_in(app, client, mail_sender):
+    return EmailSignIn(app, client, mail_sender)
 
 
 @pytest.fixture

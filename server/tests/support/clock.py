@@ -6,6 +6,11 @@ START_TIME = datetime(2027, 1, 21, 12, 0, tzinfo=JST)
 TODAY = START_TIME.date()
 
 
+def parse_jst(text):
+    """Parse a time of START_TIME's year, such as "01-22 07:00"."""
+    return datetime.fromisoformat(f"{START_TIME.year}-{text}").replace(tzinfo=JST)
+
+
 class ManualClock:
     def __init__(self):
         self.now = START_TIME

@@ -54,6 +54,12 @@ class LearnerClient(ApiClient):
             )
         )
 
+    async def submit_receipt(self, receipt):
+        return await self.post("/entitlement/receipt", json={"receipt": receipt})
+
+    async def register_device(self, token, platform="ios"):
+        return await self.put("/device-token", json={"token": token, "platform": platform})
+
     async def grant_access(self, until):
         async with self.context.engine.begin() as connection:
             await connection.execute(

@@ -1,3 +1,4 @@
+import asyncio
 import uuid
 
 from dev.fake_store import FakeReceipt, FakeReceiptVerifier
@@ -12,6 +13,7 @@ class ScriptedStore(FakeReceiptVerifier):
         self.purchases = {}
         self.is_available = True
         self.verification_count = 0
+        self.has_verified = asyncio.Event()
 
     def create_receipt(self, with_trial=False):
         receipt = uuid.uuid4().hex
@@ -22,6 +24,7 @@ class ScriptedStore(FakeReceiptVerifier):
 
     async def verify_receipt(self, receipt):
         self.verification_count += 1
+        self.has_verified.set()
         if not self.is_available:
             raise StoreUnavailableError
         purchase = self.purchases.get(receipt)
