@@ -47,7 +47,6 @@ def hash_token(token: str) -> str:
 async def create_editor_session(connection: AsyncConnection, editor_id: int, now: datetime) -> str:
     """Store a session for `editor_id` and return the token for its cookie."""
     token = generate_token()
-    await connection.execute(delete(EditorSession).where(EditorSession.expires_at <= now))
     await connection.execute(
         insert(EditorSession).values(
             token_hash=hash_token(token), editor_id=editor_id, expires_at=now + SESSION_LIFETIME
