@@ -1,5 +1,7 @@
 import type { Chapter, ReviewItem } from '@/api/generated';
 
+const DAILY_GROUP_ID = 'daily';
+
 export interface ReviewGroupRow {
   type: 'group';
   key: string;
@@ -20,10 +22,12 @@ export function isDue({ dueInDays }: ReviewItem): boolean {
   return dueInDays === 0;
 }
 
-/** Ties sort by id, so that an item restored by Undo returns to its former index. */
 export function sortByDueDate(items: readonly ReviewItem[]): ReviewItem[] {
-  const getSortKey = ({ dueDate, questionId }: ReviewItem): string => dueDate + questionId;
-  return [...items].sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
+  return [...items].sort((first, second) => first.dueInDays - second.dueInDays);
+}
+
+function getGroupId({ question }: ReviewItem): string | null {
+  return question.kind === 'daily' ? DAILY_GROUP_ID : question.chapterId;
 }
 
 /** Groups `items` in the order of `chapters`, with daily questions last, and due items first. */
@@ -32,12 +36,8 @@ export function buildReviewRows(
   chapters: readonly Chapter[],
 ): (ReviewGroupRow | ReviewItemRow)[] {
   return [...chapters, null].flatMap((chapter) => {
-    const chapterId = chapter?.id ?? null;
-    const groupItems = sortByDueDate(
-      items.filter(
-        ({ question }) => (question.kind === 'daily' ? null : question.chapterId) === chapterId,
-      ),
-    );
+    const groupId = chapter?.id ?? DAILY_GROUP_ID;
+    const groupItems = sortByDueDate(items.filter((item) => getGroupId(item) === groupId));
     if (groupItems.length === 0) return [];
     const itemRows = groupItems.map<ReviewItemRow>((item, index) => ({
       type: 'item',
@@ -46,6 +46,6 @@ export function buildReviewRows(
       isFirst: index === 0,
       isLast: index === groupItems.length - 1,
     }));
-    return [{ type: 'group', key: `group-${chapterId}`, chapter, items: groupItems }, ...itemRows];
+    return [{ type: 'group', key: `group-${groupId}`, chapter, items: groupItems }, ...itemRows];
   });
 }

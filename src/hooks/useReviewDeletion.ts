@@ -1,38 +1,18 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { focusManager } from '@tanstack/react-query';
 
-import type { ReviewItem } from '@/api/generated';
-import { reviewItemsQuery } from '@/api/queries';
-import { enqueueReviewAddition, enqueueReviewRemoval } from '@/store/outbox';
+import { commitReviewDeletion, useReviewDeletionStore } from '@/store/reviewDeletion';
 
-interface ReviewDeletion {
-  /** The item that `undoDeletion` restores. */
-  deletedItem: ReviewItem | null;
-  deleteItem: (item: ReviewItem) => void;
-  undoDeletion: () => void;
-  dismissUndo: () => void;
+function commitOnLeave(): () => void {
+  const unsubscribe = focusManager.subscribe(commitReviewDeletion);
+  return () => {
+    unsubscribe();
+    commitReviewDeletion();
+  };
 }
 
-export function useReviewDeletion(): ReviewDeletion {
-  const queryClient = useQueryClient();
-  const [deletedItem, setDeletedItem] = useState<ReviewItem | null>(null);
-
-  function deleteItem(item: ReviewItem): void {
-    enqueueReviewRemoval(item.questionId);
-    setDeletedItem(item);
-  }
-
-  function undoDeletion(): void {
-    if (!deletedItem) return;
-    const { questionId, reason } = deletedItem;
-    // An outbox entry has no question, so the row would otherwise wait for a refetch.
-    queryClient.setQueryData(reviewItemsQuery.queryKey, (items = []) => [
-      ...items.filter((item) => item.questionId !== questionId),
-      deletedItem,
-    ]);
-    enqueueReviewAddition(questionId, reason);
-    setDeletedItem(null);
-  }
-
-  return { deletedItem, deleteItem, undoDeletion, dismissUndo: () => setDeletedItem(null) };
+/** Returns the staged question's id, and commits it when the screen or the app loses focus. */
+export function useStagedReviewDeletion(): string | null {
+  useFocusEffect(commitOnLeave);
+  return useReviewDeletionStore((state) => state.stagedQuestionId);
 }

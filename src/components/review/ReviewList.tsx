@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Chapter, ReviewItem } from '@/api/generated';
@@ -13,18 +13,17 @@ import { shuffle } from '@/domain/shuffle';
 import { useStartQuiz } from '@/hooks/useStartQuiz';
 import { useTranslation } from '@/lib/i18n';
 import { useTheme } from '@/lib/theme';
+import { stageReviewDeletion } from '@/store/reviewDeletion';
 
 interface ReviewListProps {
   items: ReviewItem[];
   chapters: Chapter[];
-  onDelete: (item: ReviewItem) => void;
 }
 
-export function ReviewList({ items, chapters, onDelete }: ReviewListProps): ReactElement {
+export function ReviewList({ items, chapters }: ReviewListProps): ReactElement {
   const { tw } = useTheme();
   const { t } = useTranslation();
   const startQuiz = useStartQuiz();
-  const rows = useMemo(() => buildReviewRows(items, chapters), [items, chapters]);
   const title = t('study.tabs.Review');
 
   function solveItems(selectedItems: ReviewItem[]): void {
@@ -37,7 +36,7 @@ export function ReviewList({ items, chapters, onDelete }: ReviewListProps): Reac
   return (
     <StudyList
       collapsedTitle={title}
-      data={rows}
+      data={buildReviewRows(items, chapters)}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
       renderItem={({ item: row }) =>
@@ -48,7 +47,7 @@ export function ReviewList({ items, chapters, onDelete }: ReviewListProps): Reac
             <ReviewRow
               item={row.item}
               onSolve={() => solveItems([row.item])}
-              onDelete={() => onDelete(row.item)}
+              onDelete={() => stageReviewDeletion(row.item.questionId)}
             />
           </ListCell>
         )

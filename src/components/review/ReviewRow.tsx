@@ -35,12 +35,20 @@ export function ReviewRow({ item, onSolve, onDelete }: ReviewRowProps): ReactEle
   const { tw } = useTheme();
   const { t } = useTranslation();
   const swipeable = useRef<SwipeableMethods>(null);
+  const isSwiped = useRef(false);
   const spokenSentence = getSpokenSentence(item.question.sentence);
   const reasonText = t(`review.reasons.${item.reason}`);
   const dueText = describeDueDate(item, t);
 
   // FlashList recycles the row for another item, which must not inherit an open swipe.
-  useLayoutEffect(() => swipeable.current?.reset(), [item.questionId]);
+  useLayoutEffect(() => {
+    swipeable.current?.reset();
+    isSwiped.current = false;
+  }, [item.questionId]);
+
+  function solveUnlessSwiped(): void {
+    if (!isSwiped.current) onSolve();
+  }
 
   const renderDeleteAction = (): ReactElement => (
     <Touchable
@@ -59,6 +67,8 @@ export function ReviewRow({ item, onSolve, onDelete }: ReviewRowProps): ReactEle
     <ReanimatedSwipeable
       ref={swipeable}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
+      onSwipeableClose={() => (isSwiped.current = false)}
       renderRightActions={renderDeleteAction}
       childrenContainerStyle={tw`bg-surface`}
     >
@@ -68,7 +78,7 @@ export function ReviewRow({ item, onSolve, onDelete }: ReviewRowProps): ReactEle
         onAccessibilityAction={({ nativeEvent }) =>
           nativeEvent.actionName === 'delete' && onDelete()
         }
-        onPress={onSolve}
+        onPress={solveUnlessSwiped}
         style={tw`px-4 py-2.5`}
       >
         <View aria-hidden style={tw`gap-1.5`}>

@@ -11,20 +11,23 @@ import { Screen } from '@/components/ui/Screen';
 import { Snackbar } from '@/components/ui/Snackbar';
 import { useChapters } from '@/hooks/useChapters';
 import { useReviewItems } from '@/hooks/useReview';
-import { useReviewDeletion } from '@/hooks/useReviewDeletion';
+import { useStagedReviewDeletion } from '@/hooks/useReviewDeletion';
 import { useTranslation } from '@/lib/i18n';
+import { commitReviewDeletion, undoReviewDeletion } from '@/store/reviewDeletion';
 
 export function UnlockedReview(): ReactElement {
   const { t } = useTranslation();
-  const { deletedItem, deleteItem, undoDeletion, dismissUndo } = useReviewDeletion();
-  const queries = [useReviewItems(), useChapters()] as const;
-  const isListVisible = queries.every(({ data, error }) => data?.length && !isForbidden(error));
+  const deletedId = useStagedReviewDeletion();
+  const itemsQuery = useReviewItems();
+  const chaptersQuery = useChapters();
+  const items = itemsQuery.data?.filter(({ questionId }) => questionId !== deletedId) ?? [];
+  const isListVisible = items.length > 0 && chaptersQuery.data && !isForbidden(itemsQuery.error);
   return (
     <Screen header={!isListVisible && <PinnedTitle title={t('study.tabs.Review')} />}>
-      <QueryBoundary queries={queries} skeleton={<ReviewSkeleton />}>
-        {([items, chapters]) =>
-          items.length > 0 ? (
-            <ReviewList items={items} chapters={chapters} onDelete={deleteItem} />
+      <QueryBoundary queries={[chaptersQuery, itemsQuery]} skeleton={<ReviewSkeleton />}>
+        {([chapters]) =>
+          isListVisible ? (
+            <ReviewList items={items} chapters={chapters} />
           ) : (
             <StudyPrompt
               illustration={<RestingIllustration />}
@@ -34,12 +37,12 @@ export function UnlockedReview(): ReactElement {
           )
         }
       </QueryBoundary>
-      {deletedItem && (
+      {deletedId && (
         <Snackbar
-          key={deletedItem.questionId}
+          key={deletedId}
           message={t('review.deleted')}
-          action={{ label: t('common.undo'), onPress: undoDeletion }}
-          onDismiss={dismissUndo}
+          action={{ label: t('common.undo'), onPress: undoReviewDeletion }}
+          onDismiss={commitReviewDeletion}
         />
       )}
     </Screen>
