@@ -44,7 +44,8 @@ export function ResultHero({ title, score }: ResultHeroProps): ReactElement {
             role="heading"
             variant="title1"
             color="onHero"
-            maxFontSizeMultiplier={1.3}
+            numberOfLines={1}
+            adjustsFontSizeToFit
             style={tw`flex-1 pb-5 text-center text-[26px]`}
           >
             {headline}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { Answer, Run } from '@/domain/quiz';
 import { useTranslation } from '@/lib/i18n';
 import { useTheme } from '@/lib/theme';
@@ -18,11 +19,14 @@ export function RunProgress({ run, trackColor = 'border' }: RunProgressProps): R
   const { t } = useTranslation();
   const number = run.index + 1;
   const total = run.items.length;
+  const label = t('quiz.progress', { number, total });
+  useAnnouncement(run.phase === 'question' ? label : undefined);
+
   return (
     <View
       accessible
       role="progressbar"
-      aria-label={t('quiz.progress', { number, total })}
+      aria-label={label}
       aria-valuemin={0}
       aria-valuemax={total}
       aria-valuenow={number}

@@ -70,7 +70,13 @@ export function VerdictHeading({
         <AnswerBubble verdict={verdict} size="large" />
       </Animated.View>
       <View style={tw`flex-1`}>
-        <AppText role="heading" variant="title1" color={color} maxFontSizeMultiplier={1.4}>
+        <AppText
+          role="heading"
+          variant="title1"
+          color={color}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {title}
         </AppText>
         {detail && (

@@ -36,7 +36,8 @@ interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;
-  icon?: IconName;
+  /** An element is for a logo that keeps its own colors. */
+  icon?: IconName | ReactElement;
   isDisabled?: boolean;
   isPending?: boolean;
   /** Ignores presses without looking disabled. */
@@ -76,10 +77,11 @@ export function Button({
     'aria-label': ariaLabel,
     'aria-busy': isPending,
   };
+  const iconElement =
+    typeof icon === 'string' ? <Icon name={icon} size={edge ? 20 : 17} color={content} /> : icon;
   const children = (
     <>
-      {isPending && <ActivityIndicator aria-hidden color={colors[content]} />}
-      {!isPending && icon && <Icon name={icon} size={edge ? 20 : 17} color={content} />}
+      {isPending ? <ActivityIndicator aria-hidden color={colors[content]} /> : iconElement}
       <AppText variant={edge ? 'headline' : 'label'} color={content} style={tw`shrink text-center`}>
         {label}
       </AppText>
