@@ -17,8 +17,8 @@ export type RootStackParamList = {
   PracticeCollection: undefined;
   /** The run is in the quiz session store. */
   Quiz: undefined;
-  /** `chosenIndex` is null for a timeout. */
-  QuestionExplanation: { question: Question; chosenIndex: number | null };
+  /** `chosenIndex` is null for a timeout and absent when there is no answer to show. */
+  QuestionExplanation: { question: Question; chosenIndex?: number | null };
   SentenceBuilder: { chapterId: string };
   Paywall: undefined;
 };

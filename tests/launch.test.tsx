@@ -1,0 +1,133 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as SplashScreen from 'expo-splash-screen';
+
+import { enqueueAttempt } from '@/store/outbox';
+
+import { HttpError } from '../dev/api/state';
+import { renderApp, restartApp, returnToForeground, setOnline } from './support/renderApp';
+
+jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
+jest.useFakeTimers();
+
+const findHome = () => screen.findByText('Study by topic');
+const findWelcome = () => screen.findByRole('button', { name: 'Continue with e-mail' });
+const pressRetry = () =>
+  act(async () => fireEvent.press(screen.getByRole('button', { name: 'Retry' })));
+
+const answerQuestion = ({ api }) =>
+  act(async () =>
+    enqueueAttempt({
+      question: api.getQuestion('chapter-1-question-1'),
+      chosenIndex: 1,
+      msTaken: 900,
+      mode: 'order',
+    }),
+  );
+
+const renderOffline = () => renderApp({ arrange: ({ api }) => (api.isReachable = false) });
+
+describe('launch', () => {
+  test('hides the splash screen and opens Home with a stored session', async () => {
+    await renderApp();
+
+    expect(await findHome()).toBeOnTheScreen();
+    expect(SplashScreen.hide).toHaveBeenCalled();
+  });
+
+  test('an unreadable stored session leads to sign-in', async () => {
+    await renderApp({
+      arrange: ({ services }) => (services.tokenStorage.load = () => Promise.reject(new Error())),
+    });
+
+    expect(await findWelcome()).toBeOnTheScreen();
+  });
+
+  test('Retry stays on "Connection required" while offline', async () => {
+    await renderOffline();
+
+    await pressRetry();
+
+    expect(screen.getByText('Connection required')).toBeOnTheScreen();
+  });
+
+  test('Retry opens Home once the network is back', async () => {
+    await setOnline(await renderOffline(), true);
+
+    await pressRetry();
+
+    expect(await findHome()).toBeOnTheScreen();
+  });
+
+  test('an offline launch says how many answers are unsent', async () => {
+    const app = await renderApp();
+    await setOnline(app, false);
+    await answerQuestion(app);
+
+    await restartApp(app);
+
+    expect(screen.getByText(/^1 answer is saved on this phone/)).toBeOnTheScreen();
+  });
+
+  test('a rendering error is reported and can be retried', async () => {
+    const consoleError = jest.spyOn(console, 'error').mockImplementation();
+    const { api, services } = await renderApp({
+      arrange: ({ api }) => (api.dailyQuestions[0].sentence = null),
+    });
+    await screen.findByText('Something went wrong');
+    api.dailyQuestions = [];
+
+    await pressRetry();
+
+    expect(await findHome()).toBeOnTheScreen();
+    expect(services.reportError).toHaveBeenCalledWith(expect.any(TypeError), expect.anything());
+    consoleError.mockRestore();
+  });
+});
+
+describe('a failed request', () => {
+  test('shows an error after 15 seconds, and Retry loads the screen', async () => {
+    let recover;
+    await renderApp({ arrange: ({ api }) => (recover = api.failRoute('GET /chapters', 'hang')) });
+    await act(() => jest.advanceTimersByTimeAsync(15_100));
+    expect(screen.getByText('Couldn’t load')).toBeOnTheScreen();
+
+    recover();
+    await pressRetry();
+
+    expect(await findHome()).toBeOnTheScreen();
+  });
+
+  test('keeps the content that was already loaded', async () => {
+    const { api } = await renderApp();
+    await findHome();
+    api.failRoute('GET /chapters');
+
+    await returnToForeground();
+    await act(() => jest.advanceTimersByTimeAsync(100));
+
+    expect(screen.getByText('Study by topic')).toBeOnTheScreen();
+  });
+});
+
+describe('a 401', () => {
+  test('returns to sign-in and deletes the stored session', async () => {
+    const { services } = await renderApp({
+      arrange: ({ api }) => (api.session = { ...api.session, token: 'another-token' }),
+    });
+
+    expect(await findWelcome()).toBeOnTheScreen();
+    expect(services.tokenStorage.session).toBeNull();
+  });
+
+  test("keeps unsent answers for the account's next sign-in", async () => {
+    const app = await renderApp();
+    const recover = app.api.failRoute('POST /attempts', new HttpError(401, 'unauthorized'));
+    await answerQuestion(app);
+    await findWelcome();
+
+    recover();
+    fireEvent.press(screen.getByRole('button', { name: 'Continue with Google' }));
+
+    await waitFor(() => expect(app.api.attempts).toHaveLength(1));
+  });
+});

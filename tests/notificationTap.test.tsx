@@ -1,0 +1,65 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { startSession } from '@/store/auth';
+
+import { renderApp } from './support/renderApp';
+
+const TODAY = { id: 'daily-2027-01-21', sentence: 'She blank here since January 21.' };
+const YESTERDAY = { id: 'daily-2027-01-20', sentence: 'She blank here since January 20.' };
+
+jest.useFakeTimers();
+
+const tapNotification = ({ services }, questionId) =>
+  act(async () => services.push.tapNotification(questionId));
+
+async function expectOpenQuestion({ sentence }) {
+  expect(await screen.findByRole('button', { name: 'has lived' })).toBeOnTheScreen();
+  expect(screen.getByLabelText(sentence)).toBeOnTheScreen();
+}
+
+test('a tap opens the question in the payload', async () => {
+  const app = await renderApp({ isSubscribed: true });
+
+  await tapNotification(app, YESTERDAY.id);
+
+  await expectOpenQuestion(YESTERDAY);
+});
+
+test('a tap that launches the app opens its question', async () => {
+  await renderApp({ arrange: ({ services }) => services.push.tapNotification(TODAY.id) });
+
+  await expectOpenQuestion(TODAY);
+});
+
+test('a tap while signed out opens its question after sign-in', async () => {
+  const app = await renderApp({ isSignedIn: false });
+  await tapNotification(app, TODAY.id);
+
+  await act(async () => startSession(app.api.session));
+
+  await expectOpenQuestion(TODAY);
+});
+
+test.each([
+  [YESTERDAY.id, 'This question is now locked'],
+  ['archived', 'This question is no longer available'],
+])("a tap on %s says “%s” and offers today's question", async (questionId, title) => {
+  await tapNotification(await renderApp(), questionId);
+  await screen.findByText(title);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Solve today’s question' }));
+
+  await expectOpenQuestion(TODAY);
+});
+
+test('a tap without a connection can be retried', async () => {
+  const app = await renderApp();
+  const recover = app.api.failRoute('GET /questions/{id}', 'offline');
+  await tapNotification(app, TODAY.id);
+  await screen.findByText('Connection required');
+
+  recover();
+  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+  await expectOpenQuestion(TODAY);
+});
