@@ -56,7 +56,7 @@ export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>): React
       </PaywallLayout>
     );
   }
-  if (offerQuery.isLoadingError) {
+  if (offerQuery.isError) {
     return (
       <PaywallLayout hero={hero} card={<StoreUnavailableCard />}>
         {problemNotice}
@@ -65,6 +65,7 @@ export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>): React
           variant="secondary"
           icon="refresh"
           label={t('common.retry')}
+          isPending={offerQuery.isFetching}
           onPress={offerQuery.refetch}
         />
       </PaywallLayout>

@@ -10,10 +10,11 @@ import { useTranslation } from '@/lib/i18n';
 import { useTheme } from '@/lib/theme';
 
 import { getSignInErrorMessage } from './getSignInErrorMessage';
+import { GoogleLogo } from './GoogleLogo';
 
 const PROVIDER_APPEARANCES = {
   apple: { variant: 'inverse', icon: 'logo-apple' },
-  google: { variant: 'secondary', icon: 'logo-google' },
+  google: { variant: 'secondary', icon: <GoogleLogo /> },
 } as const;
 
 interface SignInOptionsProps {

@@ -12,7 +12,11 @@ export function WelcomeHeadline(): ReactElement {
   const isCompact = useIsCompactScreen();
   return (
     <View style={tw`grow justify-center gap-1`}>
-      <AppText role="heading" variant={isCompact ? 'title2' : 'title1'} style={tw`text-center`}>
+      <AppText
+        role="heading"
+        variant={isCompact ? 'title2' : 'title1'}
+        style={tw.style('text-center', { 'text-[26px] leading-8.5': !isCompact })}
+      >
         {t('auth.welcome.title')}
       </AppText>
       <AppText variant={isCompact ? 'note' : 'body'} color="textSecondary" style={tw`text-center`}>

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import type { BuilderAnswer, Tile } from '@/domain/sentenceBuilder';
 import { useTranslation } from '@/lib/i18n';
 import { useTheme } from '@/lib/theme';
@@ -40,6 +41,13 @@ export function AnswerLines({
           <View key={index} style={[tw`border-b-2 border-border`, { height: rowHeight }]} />
         ))}
       </View>
+      {tiles.length === 0 && (
+        <View style={[tw`justify-center`, { minHeight: rowHeight }]}>
+          <AppText variant="note" color="textSecondary">
+            {t('builder.placeholder')}
+          </AppText>
+        </View>
+      )}
       {tiles.map((tile) => (
         <WordTile
           key={tile.id}

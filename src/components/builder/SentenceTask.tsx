@@ -84,7 +84,7 @@ export function SentenceTask({
             />
           </View>
           {answer ? (
-            <View onLayout={() => scrollViewRef.current?.scrollToEnd()}>
+            <View onLayout={() => scrollViewRef.current?.scrollToEnd({ animated: false })}>
               <VerdictPanel question={question} verdict={answer.verdict} onNext={onNext} />
             </View>
           ) : (

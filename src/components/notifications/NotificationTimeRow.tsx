@@ -10,12 +10,13 @@ export function NotificationTimeRow(
 ): ReactElement {
   const { t } = useTranslation();
   const { TimePicker } = useServices();
-  const title = t('settings.notifications.time');
   return (
     <ListRow
       icon="alarm"
-      title={title}
-      trailing={<TimePicker {...props} accessibilityLabel={title} />}
+      title={t('settings.notifications.time')}
+      trailing={
+        <TimePicker {...props} accessibilityLabel={t('settings.notifications.timePicker')} />
+      }
     />
   );
 }

@@ -10,7 +10,7 @@ import { useIsCompactScreen } from '@/components/ui/useIsCompactScreen';
 import { useTranslation } from '@/lib/i18n';
 import { useTheme } from '@/lib/theme';
 
-const MASCOT_WIDTH_FRACTION = 0.44;
+const MASCOT_WIDTH_FRACTION = 0.4;
 
 interface PaywallHeroProps {
   onClose: () => void;

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -11,13 +12,15 @@ import { SignOutSheet } from './SignOutSheet';
 
 export function AccountSection(): ReactElement {
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
   const { email } = useSession().user;
   const [openSheet, setOpenSheet] = useState<'signOut' | 'deletion' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   return (
     <>
       <ListGroup title={t('settings.account.title')}>
-        <RestorePurchasesRow />
+        {/* The key discards the row's outcome, which a purchase elsewhere could contradict. */}
+        <RestorePurchasesRow key={String(isFocused)} />
         <ListRow
           icon="log-out"
           title={t('settings.account.signOut')}

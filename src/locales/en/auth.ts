@@ -3,7 +3,7 @@ import type { Translation } from '@/locales/types';
 
 export const auth: Translation<typeof ja> = {
   welcome: {
-    title: 'Exam grammar in three choices.',
+    title: 'Exam grammar,\nin three choices.',
     subtitle: '540 questions, and a new one every morning.',
     email: 'Continue with e-mail',
     apple: 'Continue with Apple',
@@ -12,8 +12,8 @@ export const auth: Translation<typeof ja> = {
     failed: 'Couldn’t sign you in',
   },
   email: {
-    title: 'Continue with e-mail',
-    message: 'New or returning, we’ll send you a 6-digit code. No password needed.',
+    title: 'Enter your e-mail',
+    message: 'New or returning, you get a 6-digit code. No password needed.',
     label: 'E-mail address',
     submit: 'Send code',
   },

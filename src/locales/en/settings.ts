@@ -21,7 +21,8 @@ export const settings: Translation<typeof ja> = {
   notifications: {
     title: 'Notifications',
     daily: 'Daily notification',
-    time: 'Notification time',
+    time: 'Time',
+    timePicker: 'Notification time',
     denied: 'Notifications off in system settings',
     openSystemSettings: 'Open system settings',
   },

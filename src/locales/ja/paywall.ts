@@ -60,17 +60,17 @@ export const paywall = {
     },
     nothingToRestore: {
       title: '復元できる購入はありません',
-      message: '購入したときと同じストアのアカウントか確認してください。',
+      message: 'ストアのアカウントを確認してください。',
     },
   },
   status: {
-    none: { title: '無料プラン', detail: 'プレミアムで、すべての章と復習がひらきます' },
+    none: { title: '無料プラン', detail: 'プレミアムで全章をひらく' },
     trial: { title: '無料体験中' },
     active: { title: 'プレミアム利用中' },
     grace: { title: 'お支払いを確認できません' },
     expired: {
       title: 'プレミアムは終了しました',
-      detail: '学習の記録はそのまま。いつでも再開できます',
+      detail: 'いつでも再開できます',
     },
     chargesOn: '%{date}からお支払い開始',
     renewsOn: '次回の更新日 %{date}',

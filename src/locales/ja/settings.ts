@@ -18,7 +18,8 @@ export const settings = {
   notifications: {
     title: '通知',
     daily: '今日の1問を通知',
-    time: '通知する時刻',
+    time: '通知時刻',
+    timePicker: '通知する時刻',
     denied: '端末の設定で通知がオフになっています',
     openSystemSettings: '端末の設定を開く',
   },
@@ -53,7 +54,7 @@ export const settings = {
   },
   deletion: {
     title: 'アカウントを削除しますか？',
-    message: '解答履歴、復習リスト、設定がすべて消えます。この操作は取り消せません。',
+    message: '解答履歴・復習・設定がすべて消えます。\nこの操作は取り消せません。',
     storeTitle: 'サブスクリプションは解約されません',
     storeMessage: '請求を止めるには、ストアで解約してください。',
     openStore: 'ストアの管理画面を開く',

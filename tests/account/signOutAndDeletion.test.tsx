@@ -1,0 +1,70 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { enqueueAttempt } from '@/store/outbox';
+
+import { setOnline } from '../support/renderApp';
+import { pressButton, renderSettings } from './accountActions';
+
+const findWelcome = () => screen.findByRole('button', { name: 'Continue with e-mail' });
+
+test('a confirmed sign-out revokes the session and returns to Welcome', async () => {
+  const { api } = await renderSettings();
+  await pressButton('Sign out');
+
+  await pressButton('Sign out');
+
+  expect(await findWelcome()).toBeOnTheScreen();
+  expect(api.getRequests('POST /auth/logout')).toHaveLength(1);
+});
+
+test('sign-out warns about unsent answers', async () => {
+  const app = await renderSettings();
+  await setOnline(app, false);
+  const question = app.api.getQuestion('chapter-1-question-1');
+  await act(async () =>
+    enqueueAttempt({ question, chosenIndex: 1, msTaken: 900, mode: 'order', isRetry: false }),
+  );
+
+  await pressButton('Sign out');
+
+  expect(screen.getByText('1 answer hasn’t been sent')).toBeOnTheScreen();
+});
+
+test('deletion says that the store subscription continues', async () => {
+  await renderSettings();
+
+  await pressButton('Delete account');
+
+  expect(screen.getByText('This doesn’t cancel your subscription')).toBeOnTheScreen();
+  expect(screen.getByRole('link', { name: 'Manage in the store' })).toBeOnTheScreen();
+});
+
+test('a cancelled deletion sends no request', async () => {
+  const { api } = await renderSettings();
+  await pressButton('Delete account');
+
+  await pressButton('Cancel');
+
+  expect(api.getRequests('DELETE /account')).toEqual([]);
+});
+
+test('a confirmed deletion returns to Welcome', async () => {
+  const { api } = await renderSettings();
+  await pressButton('Delete account');
+
+  await pressButton('Delete account');
+
+  expect(await findWelcome()).toBeOnTheScreen();
+  expect(api.getRequests('DELETE /account')).toHaveLength(1);
+});
+
+test('a failed deletion is shown and keeps the session', async () => {
+  const { api, services } = await renderSettings();
+  api.failRoute('DELETE /account');
+  await pressButton('Delete account');
+
+  await pressButton('Delete account');
+
+  expect(await screen.findByText('Couldn’t delete your account')).toBeOnTheScreen();
+  expect(services.tokenStorage.session).toEqual(api.session);
+});
