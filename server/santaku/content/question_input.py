@@ -43,6 +43,9 @@ PARENTHESIS_BLANK_PATTERN = re.compile(r"([A-Za-z0-9,.;:?!])?[(（][\s_＿]*[)�
 LINE_BREAK_PATTERN = re.compile(r"\r\n?|\v")
 # Neither PostgreSQL nor an XLSX export can hold all of these.
 CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0c\x0e-\x1f\x7f\ufffd-\uffff]")
+# Pasted from web pages and Word. A sentence of no-break spaces cannot wrap on a phone.
+NO_BREAK_SPACE = "\u00a0"
+ZERO_WIDTH_PATTERN = re.compile(r"[\u00ad\u200b\ufeff]")
 
 
 def build_validation_error(code: LiteralString, **values: object) -> PydanticCustomError:
@@ -50,7 +53,8 @@ def build_validation_error(code: LiteralString, **values: object) -> PydanticCus
 
 
 def normalize_text(text: str) -> str:
-    return unicodedata.normalize("NFC", LINE_BREAK_PATTERN.sub("\n", text)).strip()
+    visible_text = ZERO_WIDTH_PATTERN.sub("", text).replace(NO_BREAK_SPACE, " ")
+    return unicodedata.normalize("NFC", LINE_BREAK_PATTERN.sub("\n", visible_text)).strip()
 
 
 def normalize_blanks(sentence: str) -> str:

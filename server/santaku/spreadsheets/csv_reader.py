@@ -1,5 +1,6 @@
 import csv
 import io
+import math
 from collections.abc import Iterator
 
 import charset_normalizer
@@ -17,7 +18,8 @@ DELIMITER_SAMPLE_LENGTH = 64 * 1024
 
 
 def read_csv(data: bytes) -> Sheet:
-    decoded = charset_normalizer.from_bytes(data, cp_isolation=ENCODINGS).best()
+    # Any finite threshold rejects some valid mixes of English, Japanese and Markdown as noise.
+    decoded = charset_normalizer.from_bytes(data, cp_isolation=ENCODINGS, threshold=math.inf).best()
     if decoded is None:
         raise UnreadableFileError(UNREADABLE_TEXT)
     text = str(decoded)

@@ -67,6 +67,10 @@ UNKNOWN_OPTION = LocalizedText(
     "「{value}」は使えません。{options} のいずれかにしてください。",
     '"{value}" is not valid. Enter one of: {options}.',
 )
+UNKNOWN_CHAPTER = LocalizedText(
+    "章「{chapter}」はありません。章の番号かタイトルを入力してください。",
+    'There is no chapter "{chapter}". Enter the number or the title of a chapter.',
+)
 UNKNOWN_SECTION = LocalizedText(
     "章「{chapter}」の節「{section}」はありません。章と節を番号かタイトルで入力してください。",
     'Chapter "{chapter}" has no section "{section}". Enter the number or the title of each.',

@@ -122,6 +122,8 @@ def convert_texts(
 ) -> dict[str, object]:
     """Return the values for `parse_question`, and add each unreadable cell to `parsed`."""
     choices = [normalize_text(texts[column.key]) for column in CHOICE_COLUMNS]
+    if texts["chapter"] and not sections.has_chapter(texts["chapter"]):
+        parsed.add_error("chapter", errors.UNKNOWN_CHAPTER.format(chapter=texts["chapter"]))
     has_section = bool(texts["chapter"] or texts["section_id"])
     is_daily = not has_section and bool(texts["source"] or texts["publish_date"])
     values: dict[str, object] = {

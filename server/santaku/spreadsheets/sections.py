@@ -30,6 +30,10 @@ class SectionIndex:
                 for name in names:
                     key = (normalize_reference(str(chapter)), normalize_reference(str(name)))
                     self._section_ids.setdefault(key, set()).add(section.id)
+        self._chapter_names = {chapter_name for chapter_name, _ in self._section_ids}
+
+    def has_chapter(self, chapter: str) -> bool:
+        return normalize_reference(chapter) in self._chapter_names
 
     def get_section_id(self, chapter: str, section: str) -> str:
         """`chapter` may be empty where `section` alone identifies one section."""

@@ -1,10 +1,7 @@
-import asyncio
-
 import pytest
-from typer.testing import CliRunner
 
 from dev.databases import create_temporary_database, replace_database_name
-from santaku.cli import app as cli
+from tests.support import commands
 from tests.support.banks import write_bank, write_bank_audio
 from tests.support.questions import load_questions
 from tests.support.spreadsheets import ROW, build_csv
@@ -13,12 +10,10 @@ from tests.support.spreadsheets import ROW, build_csv
 @pytest.fixture
 def run_command(config, monkeypatch, tmp_path):
     monkeypatch.chdir(tmp_path)
+    monkeypatch.setenv("AUDIO_DIRECTORY", str(config.audio_directory))
 
-    async def invoke_command(*arguments, database_url=config.database_url):
-        environment = {"DATABASE_URL": database_url, "AUDIO_DIRECTORY": str(config.audio_directory)}
-        return await asyncio.to_thread(
-            CliRunner().invoke, cli, arguments, env=environment, catch_exceptions=False
-        )
+    def invoke_command(*arguments, database_url=config.database_url):
+        return commands.run_command(database_url, *arguments, catch_exceptions=False)
 
     return invoke_command
 

@@ -36,6 +36,10 @@ def test_line_breaks_become_line_feeds():
     assert build_question(explanation=" 一\r\n二\r三\n").explanation == "一\n二\n三"
 
 
+def test_invisible_characters_from_pasted_text_are_removed():
+    assert build_question(sentence="He\u00a0___ he\u200bre.").sentence == "He ___ here."
+
+
 def test_empty_form_fields_mean_no_value():
     question = build_question(id="", source=" ", publish_date="")
 

@@ -122,6 +122,10 @@ def test_error_names_the_row_and_column(plan_file, row, column):
     assert list_error_cells(plan_file(build_xlsx(row))) == [(2, column)]
 
 
+def test_unknown_chapter_is_reported_in_its_own_column(plan_file):
+    assert (2, "章") in list_error_cells(plan_file(build_csv(ROW | {"章": "19"})))
+
+
 def test_repeated_id_names_the_first_row(plan_file):
     (error,) = plan_file(build_csv(ROW, ROW)).errors
 

@@ -3,7 +3,10 @@ import zipfile
 
 import pytest
 
+from santaku.config import CONTENT_DIRECTORY
+from santaku.content.bank import load_bank
 from santaku.spreadsheets import errors, limits
+from santaku.spreadsheets.csv_reader import read_csv
 from santaku.spreadsheets.errors import UnreadableFileError
 from santaku.spreadsheets.tables import read_table
 from tests.support.spreadsheets import (
@@ -39,6 +42,13 @@ def test_encoding_and_delimiter_make_no_difference(read_question, encoding, deli
     lines = [["1月の問題, 高3"], [], HEADER, [""] * len(HEADER), CELLS]
 
     assert read_question(encode_csv(lines, encoding, delimiter)) == read_question(build_csv(ROW))
+
+
+def test_every_shipped_explanation_is_readable_as_cp932():
+    for entry in load_bank(CONTENT_DIRECTORY).questions.values():
+        data = f"ID,解説\na,{entry.question.explanation}".encode("cp932", "replace")
+
+        assert read_csv(data).rows[0].cells == ["ID", "解説"], entry.id
 
 
 def test_workbook_reads_like_csv(read_question):
