@@ -26,13 +26,13 @@ export function applyToResults<Result extends QuestionResult>(
 }
 
 export function applyToDailyQuestion(
-  daily: DailyQuestion | null,
+  daily: DailyQuestion,
   entries: readonly OutboxEntry[],
-): DailyQuestion | null {
+): DailyQuestion {
   const latest = getAttemptsNewestFirst(entries).find(
-    ({ attempt }) => attempt.questionId === daily?.question.id,
+    ({ attempt }) => attempt.questionId === daily.question.id,
   );
-  return daily && latest
+  return latest
     ? { ...daily, verdict: getVerdict(latest), chosenIndex: latest.attempt.chosenIndex }
     : daily;
 }

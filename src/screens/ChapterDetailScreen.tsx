@@ -7,7 +7,9 @@ import { StartControls } from '@/components/chapter/StartControls';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { applyToChapter } from '@/domain/pendingResults';
 import { useChapter, useChapterQuestions } from '@/hooks/useChapters';
+import { usePendingResults } from '@/hooks/usePendingResults';
 import type { RootScreenProps } from '@/navigation/types';
 
 export function ChapterDetailScreen({
@@ -16,7 +18,8 @@ export function ChapterDetailScreen({
 }: RootScreenProps<'ChapterDetail'>): ReactElement {
   const { chapterId } = route.params;
   const queries = [useChapter(chapterId), useChapterQuestions(chapterId)] as const;
-  const [{ data: chapter }, { data: questions = [] }] = queries;
+  const [{ data: storedChapter }, { data: questions = [] }] = queries;
+  const chapter = usePendingResults(storedChapter, applyToChapter);
   const hasFailed = queries.some((query) => query.isLoadingError || isForbidden(query.error));
   const canStart = !hasFailed && chapter !== undefined && questions.length > 0;
   return (
@@ -26,7 +29,7 @@ export function ChapterDetailScreen({
       footer={canStart && <StartControls questions={questions} resumeIndex={chapter.resumeIndex} />}
     >
       <QueryBoundary queries={queries} skeleton={<ChapterSkeleton chapterId={chapterId} />}>
-        {([loadedChapter]) => <ChapterContent chapter={loadedChapter} questions={questions} />}
+        {() => chapter && <ChapterContent chapter={chapter} questions={questions} />}
       </QueryBoundary>
     </Screen>
   );

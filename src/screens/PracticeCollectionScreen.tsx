@@ -8,7 +8,9 @@ import { StudyPrompt } from '@/components/study/StudyPrompt';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { applyToResults } from '@/domain/pendingResults';
 import { usePracticeEntries } from '@/hooks/useDaily';
+import { usePendingResults } from '@/hooks/usePendingResults';
 import { useTranslation } from '@/lib/i18n';
 import type { RootScreenProps } from '@/navigation/types';
 
@@ -17,11 +19,12 @@ export function PracticeCollectionScreen({
 }: RootScreenProps<'PracticeCollection'>): ReactElement {
   const { t } = useTranslation();
   const entriesQuery = usePracticeEntries();
+  const entries = usePendingResults(entriesQuery.data, applyToResults) ?? [];
   return (
     <Screen
       header={<ScreenHeader title={t('study.practiceCollection')} onBack={navigation.goBack} />}
       footer={
-        entriesQuery.data?.some(({ isLocked }) => isLocked) && (
+        entries.some(({ isLocked }) => isLocked) && (
           <Button
             variant="accent"
             icon="lock-open"
@@ -32,7 +35,7 @@ export function PracticeCollectionScreen({
       }
     >
       <QueryBoundary queries={[entriesQuery]} skeleton={<PracticeSkeleton />}>
-        {([entries]) =>
+        {() =>
           entries.length > 0 ? (
             <PracticeList entries={entries} />
           ) : (

@@ -35,14 +35,16 @@ export function SectionCard({ chapterOrder, section, onPress }: SectionCardProps
         <AppText variant="label" weight="heavy" color="primaryText" isNumeric>
           {sectionNumber}
         </AppText>
-        <AppText variant="headline" style={tw`flex-1`}>
-          {title}
-        </AppText>
-        <CorrectCount counts={counts} />
+        <View style={tw.style('flex-1', { 'flex-row items-baseline gap-2': !isNarrow })}>
+          <AppText variant="headline" style={tw`shrink grow`}>
+            {title}
+          </AppText>
+          <CorrectCount counts={counts} />
+        </View>
       </View>
-      <View style={tw.style('flex-row flex-wrap gap-y-2', isNarrow ? '-mx-2.5' : '-mx-1')}>
+      <View style={tw`-mx-1 flex-row flex-wrap gap-y-2`}>
         {section.questions.map(({ id, verdict }, index) => (
-          <View key={id} style={tw`w-[9.99%] items-center`}>
+          <View key={id} style={tw.style('w-[9.99%] items-center', { 'scale-90': isNarrow })}>
             <AnswerBubble verdict={verdict} number={index + 1} />
           </View>
         ))}

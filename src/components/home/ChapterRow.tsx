@@ -8,6 +8,7 @@ import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsNarrowScreen } from '@/components/ui/useIsNarrowScreen';
 import { useOpenChapter } from '@/hooks/useOpenChapter';
 import { formatChapterTitle, getLocalizedTitle } from '@/lib/format';
 import { useTranslation } from '@/lib/i18n';
@@ -28,6 +29,12 @@ export function ChapterRow({ chapter }: { chapter: Chapter }): ReactElement {
     isMastered && t('study.mastered'),
     isLocked && t('common.locked'),
   ];
+  // Only Japanese on a regular screen is short enough for one line.
+  const isStacked = useIsNarrowScreen() || locale === 'en';
+  const lineStyle = tw`max-w-full flex-row flex-wrap items-center gap-x-2`;
+  const masteredChip = isMastered && (
+    <Chip tone="warning" icon="star" label={t('study.mastered')} style={tw`min-h-5 px-1.5`} />
+  );
 
   return (
     <Touchable
@@ -55,15 +62,16 @@ export function ChapterRow({ chapter }: { chapter: Chapter }): ReactElement {
         </AppText>
       </View>
       <View style={tw`flex-1 gap-1.5`}>
-        <View style={tw`flex-row flex-wrap items-center gap-x-2`}>
-          <AppText variant="headline">{getLocalizedTitle(chapter, locale)}</AppText>
-          <View style={tw`max-w-full grow flex-row flex-wrap items-center gap-x-2`}>
+        <View style={!isStacked && lineStyle}>
+          <View style={lineStyle}>
+            <AppText variant="headline">{getLocalizedTitle(chapter, locale)}</AppText>
+            {isStacked && masteredChip}
+          </View>
+          <View style={[lineStyle, tw`grow`]}>
             <AppText variant="caption" color="textSecondary">
               {questionCountText}
             </AppText>
-            {isMastered && (
-              <Chip tone="warning" icon="star" label={t('study.mastered')} style={tw`px-1.5`} />
-            )}
+            {!isStacked && masteredChip}
             {hasProgress && (
               <View style={tw`ml-auto`}>
                 <CorrectCount counts={chapter} />

@@ -45,8 +45,8 @@ export function ContinueCard({
     return (
       <LinkCard
         leading={<IconTile icon="play" tone="accent" />}
-        title={title}
-        subtitle={actionLabel}
+        title={actionLabel}
+        subtitle={title}
         isPending={isPending}
         onPress={onPress}
       />

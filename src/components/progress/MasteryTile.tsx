@@ -13,8 +13,8 @@ import { useTheme } from '@/lib/theme';
 import type { ColorToken } from '@/lib/themeTokens';
 
 const BUBBLE_LEVELS = [1, 2, 3];
-/** The longest title that fits on one line at the larger size. */
-const MAX_LARGE_TITLE_LENGTH = { ja: 6, en: 0 };
+/** The longest Japanese title that fits on one line at the larger size. */
+const MAX_LARGE_TITLE_LENGTH = 6;
 
 const APPEARANCES: Record<
   MasteryLevel,
@@ -65,7 +65,7 @@ export function MasteryTile({ chapter }: { chapter: Chapter }): ReactElement {
         ))}
       </View>
       <AppText
-        variant={title.length <= MAX_LARGE_TITLE_LENGTH[locale] ? 'label' : 'caption'}
+        variant={locale === 'ja' && title.length <= MAX_LARGE_TITLE_LENGTH ? 'label' : 'caption'}
         weight="bold"
         color={text}
       >

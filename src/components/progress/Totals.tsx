@@ -24,7 +24,7 @@ export function Totals({
     {
       label: t('progress.totals.answered'),
       value: formatNumber(answeredCount, locale),
-      unit: t('progress.totals.questionUnit'),
+      unit: t('study.questionUnit'),
     },
     { label: t('common.score'), value: getScorePercent(correctCount, answeredCount), unit: '%' },
     {

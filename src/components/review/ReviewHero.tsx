@@ -38,12 +38,12 @@ export function ReviewHero({
           <AppText variant="label" color="onHeroSecondary">
             {t(hasDueItems ? 'review.dueToday' : 'review.nothingDue')}
           </AppText>
-          <View style={tw`flex-row flex-wrap items-baseline gap-x-1.5`}>
+          <View style={tw`flex-row flex-wrap items-baseline gap-x-1`}>
             <AppText variant="display" color="onHero" isNumeric>
               {dueCount}
             </AppText>
             <AppText variant="headline" color="onHero">
-              {t('review.questionUnit', { count: dueCount })}
+              {t('study.questionUnit')}
             </AppText>
             <AppText variant="note" color="onHeroSecondary">
               {t('review.storedTotal', { count: storedCount })}

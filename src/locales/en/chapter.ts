@@ -2,7 +2,7 @@ import type { chapter as ja } from '@/locales/ja/chapter';
 import type { Translation } from '@/locales/types';
 
 export const chapter: Translation<typeof ja> = {
-  summary: '%{answeredCount} of %{questionCount} answered, %{correctCount} correct',
+  summary: '%{answeredCount} of %{questionCount} answered, %{correctCount}\u00A0correct',
   builder: { title: 'Sentence builder', subtitle: 'Rebuild this chapter’s model sentences' },
   countPicker: { label: 'Questions', count: '%{count}', all: 'All' },
   range: 'In order: questions %{first}–%{last}',

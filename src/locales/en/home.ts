@@ -20,13 +20,13 @@ export const home: Translation<typeof ja> = {
     position: '%{count} of %{total} done',
   },
   practice: { total: '%{count} so far', unsolved: '%{count} to solve', empty: 'One a day' },
-  mixedDrill: { title: 'Mixed drill', subtitle: '20 questions with the chapter hidden' },
+  mixedDrill: { title: 'Mixed drill', subtitle: '20 questions, chapter hidden' },
   chapters: {
     title: 'Study by topic',
     summary: '%{chapterCount} chapters · %{questionCount} questions',
   },
   upsell: {
-    title: { one: 'Unlock the other chapter', other: 'Unlock the other %{count} chapters' },
+    title: { one: 'Unlock 1 more chapter', other: 'Unlock %{count} more chapters' },
     trial: 'Try everything free for 3 days',
     subscription: 'With past questions and Review',
   },

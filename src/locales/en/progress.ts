@@ -14,7 +14,7 @@ export const progress: Translation<typeof ja> = {
     today: 'Today',
     studied: 'Studied',
   },
-  totals: { answered: 'Answered', questionUnit: '', mastered: 'Mastered' },
+  totals: { answered: 'Answered', mastered: 'Mastered' },
   mastery: {
     title: 'Mastery map',
     detail: 'Mastered at 90%',

@@ -5,6 +5,7 @@ export const study: Translation<typeof ja> = {
   tabs: { Home: 'Home', Review: 'Review', Progress: 'Progress', Settings: 'Settings' },
   practiceCollection: 'Practice collection',
   storedCount: '%{count} saved',
+  questionUnit: '',
   correct: 'Correct',
   correctOfAnswered: '%{correctCount} of %{answeredCount} correct',
   notStarted: 'Not started',

@@ -11,7 +11,7 @@ export const progress = {
     today: '今日',
     studied: '学習した日',
   },
-  totals: { answered: '解いた問題', questionUnit: '問', mastered: '習得した章' },
+  totals: { answered: '解いた問題', mastered: '習得した章' },
   mastery: {
     title: '習得マップ',
     detail: '9割正解で習得',

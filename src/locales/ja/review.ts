@@ -3,7 +3,6 @@ export const review = {
   dueTomorrow: '明日',
   dueInDays: '%{count}日後',
   nothingDue: '今日の復習は完了',
-  questionUnit: '問',
   storedTotal: '／ 保存中 %{count}問',
   summary: '今日が復習日の問題 %{dueCount}問、保存中 %{storedCount}問',
   solveAll: 'すべて解く',

@@ -2,6 +2,7 @@ export const study = {
   tabs: { Home: 'ホーム', Review: '復習', Progress: '記録', Settings: '設定' },
   practiceCollection: '総合演習',
   storedCount: '%{count}問を保存中',
+  questionUnit: '問',
   correct: '正解',
   correctOfAnswered: '%{answeredCount}問中%{correctCount}問正解',
   notStarted: '未解答',
