@@ -3,7 +3,7 @@
 import tomllib
 from dataclasses import dataclass, field
 from pathlib import Path
-from typing import TypeVar
+from typing import Literal, TypeVar
 
 from pydantic import BaseModel, ConfigDict, Field, ValidationError
 
@@ -17,11 +17,12 @@ class FileTable(BaseModel):
 
 
 class QuestionTable(BaseModel):
-    """The keys that only a file has. `QuestionInput` validates the others."""
+    """The keys that have rules of their own in a file. `QuestionInput` validates the others."""
 
     model_config = ConfigDict(extra="allow")
 
     id: str = ""
+    status: Literal["published", "archived"] = "published"
     audio_ssml: str | None = None
 
 

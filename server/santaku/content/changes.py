@@ -8,6 +8,7 @@ from itertools import count
 
 from santaku.clock import get_jst_date
 from santaku.content.field_errors import FieldError, build_field_error
+from santaku.content.models import QuestionStatus
 from santaku.content.question_input import QuestionInput
 from santaku.content.storage import ContentSnapshot, StoredQuestion
 
@@ -65,7 +66,7 @@ def plan_changes(
         before = snapshot.questions.get(question_id)
         values = get_input_values(question) | {
             "id": question_id,
-            "publish_date": get_effective_date(question, today),
+            "publish_date": get_effective_date(question.status, question.publish_date, today),
         }
         if before is None or before.section_id != question.section_id:
             last_orders[question.section_id] += 1
@@ -90,11 +91,13 @@ def generate_ids(used_ids: set[str | None]) -> Iterator[str]:
     return (candidate for candidate in candidates if candidate not in used_ids)
 
 
-def get_effective_date(question: QuestionInput, today: date) -> date | None:
+def get_effective_date(
+    status: QuestionStatus, publish_date: date | None, today: date
+) -> date | None:
     """Archiving releases a date that has not passed, so that the day shows as unscheduled."""
-    if question.status == "archived" and question.publish_date and question.publish_date >= today:
+    if status == "archived" and publish_date and publish_date >= today:
         return None
-    return question.publish_date
+    return publish_date
 
 
 def check_transition(before: StoredQuestion | None, after: StoredQuestion) -> Iterator[FieldError]:

@@ -13,9 +13,10 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from santaku.audio.store import write_audio_file
 from santaku.audio.transcript import read_transcript
+from santaku.clock import get_jst_date
 from santaku.config import CONTENT_DIRECTORY
 from santaku.content.bank import Bank, BankQuestion, load_bank
-from santaku.content.changes import get_input_values, revise_question
+from santaku.content.changes import get_effective_date, get_input_values, revise_question
 from santaku.content.models import ChapterRecord, SectionRecord
 from santaku.content.storage import (
     ContentSnapshot,
@@ -57,13 +58,17 @@ async def seed_content(
         values = get_input_values(entry.question) | audio_columns[entry.id] | {"order": entry.order}
         current = snapshot.questions.get(entry.id)
         if current is None:
-            values["publish_date"] = next(free_dates) if entry.question.kind == "daily" else None
+            needs_date = entry.question.kind == "daily" and entry.question.status == "published"
+            values["publish_date"] = next(free_dates) if needs_date else None
             values["audio_version"] = 1 if audio_columns[entry.id] else 0
             added.append(StoredQuestion.model_validate(values))
         elif current.is_edited:
             edited_count += 1
         else:
-            revised = revise_question(current, values | {"publish_date": current.publish_date}, now)
+            values["publish_date"] = get_effective_date(
+                entry.question.status, current.publish_date, get_jst_date(now)
+            )
+            revised = revise_question(current, values, now)
             if revised is not current:
                 updated.append(revised)
 

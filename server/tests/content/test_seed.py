@@ -70,6 +70,14 @@ async def test_unscheduled_question_stays_unscheduled(seed, engine, clock):
     assert await list_daily_dates(engine) == [None]
 
 
+async def test_question_archived_in_a_file_releases_its_future_date(seed, engine):
+    await seed(first_date=TOMORROW)
+
+    await seed(daily_entries=[build_daily_entry("daily-001", status="archived")])
+
+    assert await list_daily_dates(engine) == [None]
+
+
 async def test_correction_in_a_file_reaches_learners(seed, learner):
     await seed()
 
