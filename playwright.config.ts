@@ -3,13 +3,14 @@ import { defineConfig } from '@playwright/test';
 import { API_PORT, API_URL, APP_PORT, APP_URL, findChromium } from './e2e/support/environment';
 
 const STARTUP_TIMEOUT_MS = 600_000;
+const PUBLISHING_SPEC = 'console/publishing.spec.ts';
 
 const apiServer = {
-  command: 'poetry -C server run python -m dev --temporary-database',
+  command: 'poetry -C server run python -m dev.e2e_server',
   url: `${API_URL}/health`,
   env: { PORT: String(API_PORT) },
   timeout: STARTUP_TIMEOUT_MS,
-  gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 } as const,
+  gracefulShutdown: { signal: 'SIGINT', timeout: 10_000 } as const,
 };
 
 const appServer = {
@@ -35,6 +36,11 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium() },
   },
+  projects: [
+    { name: 'main', testIgnore: PUBLISHING_SPEC },
+    // It replaces today's question, so it runs last. Pass --no-deps to run it alone.
+    { name: 'publishing', testMatch: PUBLISHING_SPEC, dependencies: ['main'] },
+  ],
   webServer: [
     ...(process.env.E2E_API_URL ? [] : [apiServer]),
     ...(process.env.E2E_APP_URL ? [] : [appServer]),

@@ -6,17 +6,21 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from pathlib import PurePath
 
+import structlog
 from sqlalchemy import select
 from starlette.datastructures import UploadFile
 
 from santaku.admin.editor_page import EditorPage
 from santaku.admin.paging import TableRow
+from santaku.admin.question_search import get_question
 from santaku.audio.store import MAX_AUDIO_BYTES, InvalidAudioError, store_audio
-from santaku.audio.synthesis import synthesize_speech
+from santaku.audio.synthesis import SynthesisError, synthesize_speech
 from santaku.audio.transcript import Transcript
 from santaku.content.editing import set_question_audio
 from santaku.content.models import QuestionRecord
-from santaku.context import AppContext
+from santaku.content.storage import lock_content
+
+logger = structlog.get_logger()
 
 
 @dataclass(frozen=True)
@@ -25,24 +29,31 @@ class RejectedFile:
     reason: str
 
 
-async def attach_audio(context: AppContext, question: TableRow, data: bytes) -> None:
-    filename = await store_audio(context.config.audio_directory, data)
-    async with context.engine.begin() as connection:
-        await set_question_audio(connection, question.id, filename, question.full_sentence)
-
-
-async def generate_audio(context: AppContext, question: TableRow) -> None:
-    data = await asyncio.to_thread(synthesize_speech, Transcript(question.full_sentence))
-    await attach_audio(context, question, data)
+async def attach_speech(page: EditorPage, question: TableRow) -> str | None:
+    """Return the reason for a failure, or None. Audio that arrived meanwhile is kept."""
+    try:
+        data = await asyncio.to_thread(synthesize_speech, Transcript(question.full_sentence))
+        filename = await store_audio(page.context.config.audio_directory, data)
+    except (SynthesisError, InvalidAudioError) as error:
+        logger.warning("synthesis_failed", question_id=question.id, reason=error.message)
+        return page.translate("audio.errors.generation")
+    async with page.context.engine.begin() as connection:
+        await lock_content(connection)
+        if (await get_question(connection, question.id)).audio_version == question.audio_version:
+            await set_question_audio(connection, question.id, filename, question.full_sentence)
+    return None
 
 
 async def attach_upload(page: EditorPage, question: TableRow, upload: UploadFile) -> str | None:
     """Return the reason for a rejection, or None."""
+    # One byte past the limit is enough for validation to refuse the file.
+    data = await upload.read(MAX_AUDIO_BYTES + 1)
     try:
-        # One byte past the limit is enough for validation to refuse the file.
-        await attach_audio(page.context, question, await upload.read(MAX_AUDIO_BYTES + 1))
+        filename = await store_audio(page.context.config.audio_directory, data)
     except InvalidAudioError as error:
         return error.reason.get_text(page.locale)
+    async with page.context.engine.begin() as connection:
+        await set_question_audio(connection, question.id, filename, question.full_sentence)
     return None
 
 

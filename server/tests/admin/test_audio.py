@@ -1,3 +1,5 @@
+import asyncio
+
 import pytest
 
 from santaku.audio.synthesis import SynthesisError
@@ -122,6 +124,22 @@ async def test_batch_generation_keeps_current_audio(editor, content, spoken_sent
 
     assert spoken_sentences == ["She takes bus 2 every day.", "She takes bus 3 every day."]
     assert "Every question has audio" in page.text
+
+
+async def test_generation_keeps_a_recording_that_arrived_meanwhile(
+    editor, other_editor, question_id, learner, spoken_sentences, monkeypatch
+):
+    loop = asyncio.get_running_loop()
+
+    def synthesize_during_upload(transcript):
+        asyncio.run_coroutine_threadsafe(upload_file(other_editor, question_id, MP3), loop).result()
+        return MP3
+
+    monkeypatch.setattr("santaku.admin.audio.synthesize_speech", synthesize_during_upload)
+
+    await (await editor.open("/audio")).submit("Generate speech for this question")
+
+    assert await get_audio_version(learner, question_id) == 1
 
 
 async def test_failed_generation_shows_an_error(editor, question_id, spoken_sentences, monkeypatch):

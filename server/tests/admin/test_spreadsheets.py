@@ -49,6 +49,12 @@ async def test_error_names_the_row_and_column_and_prevents_the_apply(editor):
     assert APPLY not in page.text
 
 
+async def test_preview_names_a_skipped_column(editor):
+    page = await upload_file(editor, f"{HEADER},担当者\n{VALID_ROW},山田".encode())
+
+    assert "are skipped: 担当者" in page.text
+
+
 async def test_edit_after_the_preview_is_not_overwritten(
     editor, other_editor, question_id, learner
 ):

@@ -8,8 +8,7 @@ from santaku.admin.editor_page import CurrentPage, EditorPage
 from santaku.admin.paging import PageNumber, TableRow
 from santaku.admin.question_form import render_stored_question
 from santaku.admin.question_search import get_question, list_questions_without_audio
-from santaku.audio.store import InvalidAudioError
-from santaku.audio.synthesis import SynthesisError, is_synthesizer_installed
+from santaku.audio.synthesis import is_synthesizer_installed
 from santaku.schemas import ContentId
 
 MAX_BATCH_BYTES = 100 * 1024 * 1024
@@ -64,21 +63,12 @@ async def generate_batch(page: CurrentPage, page_number: PageNumber = 1) -> Resp
     """Generate the audio of one page of the list, which bounds the request's duration."""
     async with page.context.engine.connect() as connection:
         questions = (await list_questions_without_audio(connection, page_number)).rows
-    errors = [await try_generation(page, question) for question in questions]
+    errors = [await audio.attach_speech(page, question) for question in questions]
     count = errors.count(None)
     if count < len(questions):
         error = page.translate("audio.errors.generation")
         return await render_audio_page(page, generation_error=error, stored_count=count)
     return page.redirect("/audio", page.translate("audio.stored", count=count))
-
-
-async def try_generation(page: EditorPage, question: TableRow) -> str | None:
-    """Return the reason for a failure, or None."""
-    try:
-        await audio.generate_audio(page.context, question)
-    except (SynthesisError, InvalidAudioError):
-        return page.translate("audio.errors.generation")
-    return None
 
 
 async def load_question(page: EditorPage, question_id: str) -> TableRow:
@@ -106,4 +96,4 @@ async def upload_question_audio(page: CurrentPage, question_id: ContentId) -> Re
 @router.post("/{question_id}/generate")
 async def generate_question_audio(page: CurrentPage, question_id: ContentId) -> Response:
     question = await load_question(page, question_id)
-    return await render_outcome(page, question, await try_generation(page, question))
+    return await render_outcome(page, question, await audio.attach_speech(page, question))

@@ -13,6 +13,7 @@ from santaku.admin.paging import TableRow
 from santaku.spreadsheets import exporting, importing
 from santaku.spreadsheets.errors import UnreadableFileError
 from santaku.spreadsheets.exporting import FileFormat
+from santaku.spreadsheets.guide import list_guide_rows
 from santaku.spreadsheets.limits import MAX_FILE_BYTES, MAX_ROW_COUNT
 
 PENDING_IMPORT_LIFETIME = timedelta(days=1)
@@ -27,6 +28,7 @@ def render_upload_form(page: EditorPage, error: str | None = None) -> Response:
         error=error,
         max_bytes=MAX_FILE_BYTES,
         max_row_count=MAX_ROW_COUNT,
+        guide_rows=list_guide_rows(page.locale),
     )
 
 

@@ -15,7 +15,7 @@
 {% endmacro %}
 
 {% macro move_button(question, direction, is_disabled) %}
-<button class="button plain icon-only" name="direction" value="{{ direction }}" id="{{ direction }}-{{ question.id }}" aria-label="{{ t('chapters.move_' ~ direction, id=question.id) }}" {{ "disabled" if is_disabled }}>{{ ui.icon("chevron-" ~ direction) }}</button>
+<button class="button plain icon-only" name="direction" value="{{ direction }}" aria-label="{{ t('chapters.move_' ~ direction, id=question.id) }}" {{ "disabled" if is_disabled }}>{{ ui.icon("chevron-" ~ direction) }}</button>
 {% endmacro %}
 
 {% block content %}

@@ -63,9 +63,10 @@
         {% if day.question %}
           <a class="title-link grow" href="/admin/schedule/{{ day.date }}">{{ day.question.grammar_point }}</a>
         {% else %}
-          {{ ui.icon("warning") }}
-          <strong class="grow">{{ t("schedule.empty_day") }}</strong>
-          <a class="nowrap" href="/admin/schedule/{{ day.date }}">{{ t("schedule.choose") }}</a>
+          <p class="row spread grow">
+            <strong class="row">{{ ui.icon("warning") }}{{ t("schedule.empty_day") }}</strong>
+            <a href="/admin/schedule/{{ day.date }}">{{ t("schedule.choose") }}</a>
+          </p>
         {% endif %}
       </li>
       {% endfor %}

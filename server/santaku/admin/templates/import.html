@@ -30,9 +30,12 @@
   <p><button class="button primary">{{ t("import.preview") }}</button></p>
   <details>
     <summary>{{ t("import.help_title") }}</summary>
-    <ul>
-      {% for topic in ["rows", "headers", "blank", "answer", "date"] %}<li>{{ t("import.help." ~ topic) }}</li>{% endfor %}
-    </ul>
+    <div class="stack import-help">
+      <p>{{ t("import.help") }}</p>
+      <dl class="changes">
+        {% for column, instruction, _ in guide_rows %}<dt><strong>{{ column }}</strong></dt><dd>{{ instruction }}</dd>{% endfor %}
+      </dl>
+    </div>
   </details>
 {% endcall %}
 <div class="columns">

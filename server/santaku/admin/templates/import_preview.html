@@ -54,6 +54,9 @@
 {% if plan.ignored_headers %}
   {% call ui.notice("warning") %}{{ t("import.ignored_headers", headers=plan.ignored_headers | join(", ")) }}{% endcall %}
 {% endif %}
+{% if plan.ignored_sheets %}
+  {% call ui.notice("warning") %}{{ t("import.ignored_sheets", sheets=plan.ignored_sheets | join(", ")) }}{% endcall %}
+{% endif %}
 
 {% if plan.errors %}
   <div class="card row spread">

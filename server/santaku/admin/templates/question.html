@@ -9,7 +9,11 @@
 
 {% block subtitle %}
 {% if question %}
-<p class="row">{{ questions.status_chip(question.status) }}{{ questions.audio_chip(question.audio_state) }}</p>
+<p class="row shortcuts">
+  <span>{{ questions.status_chip(question.status) }} {{ questions.audio_chip(question.audio_state) }}</span>
+  <a href="#audio">{{ t("audio.title") }}</a>
+  <a href="#statistics">{{ t("statistics.title") }}</a>
+</p>
 {% endif %}
 {% endblock %}
 

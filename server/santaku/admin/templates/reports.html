@@ -23,7 +23,7 @@
   {% set action = "resolve" if state == "open" else "reopen" %}
   <ul class="list">
     {% for report in reports.rows %}
-    <li class="list-row">
+    <li class="row">
       {{ report_parts.summary(report) }}
       {% call forms.form("/admin/reports/%d/%s?%s" % (report.id, action, page.request.url.query)) %}
         <button class="button tonal">{{ t("reports." ~ action) }}</button>

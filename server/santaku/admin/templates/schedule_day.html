@@ -26,7 +26,7 @@
 <section class="card stack">
   <h2>{{ t("schedule.question_of_day") }}</h2>
   {% if day.question %}
-    <div class="list-row">
+    <div class="row">
       <div class="grow">{{ questions.link(day.question) }}{{ questions.details(day.question) }}</div>
       {{ questions.status_chip(day.question.status) }}
       {{ assignment_button("", t("schedule.remove")) if not is_past }}
@@ -51,7 +51,7 @@
   {% if candidates.rows %}
   <ul class="list">
     {% for question in candidates.rows %}
-    <li class="list-row">
+    <li class="row">
       <div class="grow">{{ questions.link(question) }}{{ questions.details(question) }}</div>
       {{ ui.chip(t("schedule.was_shown")) if question.was_shown }}
       {{ assignment_button(question.id, t("schedule.move_here" if question.publish_date else "schedule.assign")) }}

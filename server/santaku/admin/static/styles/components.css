@@ -58,6 +58,7 @@
   padding: 2px 10px;
   border-radius: var(--radius-full);
   font-size: 0.75rem;
+  vertical-align: middle;
   font-weight: 800;
   white-space: nowrap;
 }
@@ -148,6 +149,10 @@
 .grow {
   flex: 1;
   min-width: 0;
+}
+
+.row > .grow {
+  flex-basis: 12em;
 }
 
 .title-link {

@@ -161,6 +161,16 @@ legend {
   box-shadow: 0 0 0 1px var(--danger);
 }
 
+select.input {
+  padding-right: 32px;
+  appearance: none;
+  background:
+    linear-gradient(45deg, transparent 50%, currentColor 50%) right 19px center / 5px 5px no-repeat,
+    linear-gradient(135deg, currentColor 50%, transparent 50%) right 14px center / 5px 5px no-repeat,
+    var(--surface);
+  text-overflow: ellipsis;
+}
+
 textarea.input {
   resize: vertical;
 }
@@ -208,7 +218,6 @@ textarea.input {
 }
 
 .radio:has(:checked) {
-  background: var(--primary-subtle);
   color: var(--primary-text);
 }
 

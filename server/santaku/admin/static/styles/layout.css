@@ -160,7 +160,7 @@
   }
 
   .account .note,
-  .account .icon {
+  .navigation-item .icon {
     display: none;
   }
 

@@ -57,6 +57,10 @@
   border-color: var(--primary);
 }
 
+.counter .note {
+  font-weight: 600;
+}
+
 .counter .stack {
   gap: 0;
 }
@@ -66,7 +70,7 @@
   min-width: 7em;
 }
 
-.warning > a {
+.list .warning a {
   color: inherit;
 }
 
@@ -105,6 +109,12 @@
   background: var(--accent-subtle);
 }
 
+.shortcuts {
+  gap: 4px 16px;
+  margin-top: 6px;
+  font-size: 0.875rem;
+}
+
 .editor {
   display: grid;
   grid-template-columns: minmax(0, 1fr) 360px;
@@ -127,31 +137,47 @@
 
 .choice-fields {
   display: grid;
-  grid-template-columns: minmax(0, 2fr) minmax(0, 3fr) auto;
+  grid-template-columns: minmax(0, 1fr) auto;
   gap: 8px;
   align-items: start;
+  padding: 10px 12px 12px;
+  border-radius: var(--radius-tile);
+  background: var(--background);
+}
+
+.choice-fields:has(:checked) {
+  background: var(--primary-subtle);
+}
+
+.choice-fields > :last-child {
+  grid-column: 1 / -1;
 }
 
 .choice-fields .radio {
   margin-top: 26px;
 }
 
-form:has(#section_id [value='daily']:not(:checked)) .daily-only {
+form:not(:has([value='daily']:checked)) .daily-only {
   display: none;
 }
 
 .save-bar {
   position: sticky;
-  bottom: 0;
-  padding: 12px 20px 8px;
+  bottom: 8px;
+  padding: 10px 20px 8px;
+  box-shadow: 0 0 20px rgb(6 16 10 / 18%);
 }
 
 html:has(.save-bar) {
-  scroll-padding-bottom: 96px;
+  scroll-padding-block: 48px 104px;
 }
 
 .steps {
   gap: 8px 28px;
+}
+
+.import-help {
+  margin-top: 8px;
 }
 
 .import-row {
@@ -176,6 +202,12 @@ html:has(.save-bar) {
 }
 
 @media (width < 1150px) {
+  .shortcuts {
+    gap: 4px 16px;
+    margin-top: 6px;
+    font-size: 0.875rem;
+  }
+
   .editor {
     grid-template-columns: minmax(0, 1fr);
   }
@@ -215,13 +247,5 @@ html:has(.save-bar) {
 
   .question-table td:first-child {
     width: 100%;
-  }
-
-  .choice-fields {
-    grid-template-columns: minmax(0, 1fr) auto;
-  }
-
-  .choice-fields .field + .field {
-    grid-area: 2 / 1 / auto / -1;
   }
 }

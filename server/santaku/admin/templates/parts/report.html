@@ -6,7 +6,7 @@
     {{ ui.chip(t("reports.categories." ~ report.category), "warning") }}
     <span class="note">{{ report.question_id }} · {{ page.format_date(report.created_at | jst_date, "long") }}</span>
   </p>
-  <a href="/admin/questions/{{ report.question_id }}/edit" lang="en">{{ report.full_sentence }}</a>
+  <a class="title-link" href="/admin/questions/{{ report.question_id }}/edit" lang="en">{{ report.full_sentence }}</a>
   {% if report.comment %}<p class="multiline">{{ report.comment }}</p>{% endif %}
 </div>
 {% endmacro %}

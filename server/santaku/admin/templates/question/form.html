@@ -10,16 +10,16 @@
 <section class="card stack">
   <h2>{{ t("question.groups.question") }}</h2>
   {{ field("sentence", rows=2, hint=t("hints.sentence"), lang="en") }}
-  <fieldset class="stack tight" {% if "correct_index" in state.errors %}aria-describedby="correct_index-error"{% endif %}>
+  <fieldset class="stack" {% if "correct_index" in state.errors %}aria-describedby="correct_index-error"{% endif %}>
     <legend class="visually-hidden">{{ t("fields.choices") }}</legend>
     {% for index in range(3) %}
     <div class="choice-fields">
       {{ forms.merged_field(state, "choices.%d" % index, t("fields.choice", number=index + 1), lang="en") }}
-      {{ forms.merged_field(state, "choice_notes.%d" % index, t("fields.choice_note", number=index + 1), lang="ja") }}
       <label class="radio">
         <input type="radio" name="correct_index" value="{{ index }}" {{ "checked" if state.values.correct_index == index | string }}>
         <span><span class="visually-hidden">{{ t("fields.choice", number=index + 1) }}: </span>{{ t("preview.correct") }}</span>
       </label>
+      {{ forms.merged_field(state, "choice_notes.%d" % index, t("fields.choice_note", number=index + 1), lang="ja") }}
     </div>
     {% endfor %}
     {% for name in ["choices", "correct_index"] %}{{ forms.error_message(name, state.errors.get(name)) }}{% endfor %}

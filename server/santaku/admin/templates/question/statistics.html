@@ -14,7 +14,7 @@
 </li>
 {% endmacro %}
 
-<section class="card stack">
+<section class="card stack" id="statistics">
   <div class="row spread">
     <h2>{{ t("statistics.title") }}</h2>
     {% if answers.learner_count %}
