@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 import { getCalendars } from 'expo-localization';
 
 import { setUnconfirmedPurchase } from '@/store/entitlement';
@@ -36,7 +36,7 @@ describe('Home', () => {
 
   test('is refetched on foreground', async () => {
     const { api } = await renderApp();
-    await screen.findByText('Study by topic');
+    await act(() => jest.advanceTimersByTimeAsync(100));
     api.requests.length = 0;
 
     await returnToForeground();

@@ -18,11 +18,11 @@ const STUDY_KEY = ['study'] as const;
 export const queryKeys = {
   study: STUDY_KEY,
   chapters: [...STUDY_KEY, 'chapters'],
-  chapter: (id: string) => [...STUDY_KEY, 'chapters', id] as const,
+  chapterDetails: [...STUDY_KEY, 'chapterDetails'],
+  chapter: (id: string) => [...STUDY_KEY, 'chapterDetails', id] as const,
   dailyQuestion: [...STUDY_KEY, 'daily', 'today'],
   practiceEntries: [...STUDY_KEY, 'daily', 'practice'],
   progress: [...STUDY_KEY, 'progress'],
-  review: [...STUDY_KEY, 'review'],
   reviewItems: [...STUDY_KEY, 'review', 'items'],
   reviewSummary: [...STUDY_KEY, 'review', 'summary'],
   questions: ['questions'],

@@ -1,29 +1,13 @@
-import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
-import { queryKeys, reviewItemsQuery, reviewSummaryQuery } from '@/api/queries';
+import { queryKeys } from '@/api/queries';
 import { refetchQueries } from '@/api/queryClient';
-import { applyToReviewItems, applyToReviewSummary, type OutboxEntry } from '@/domain/outbox';
+import { cacheSettledEntries } from '@/api/settledEntries';
 import { usePendingEntries } from '@/hooks/useOutbox';
 import { useSession } from '@/hooks/useSession';
 import { scheduleOutboxFlushes } from '@/store/outboxScheduler';
 import { useQuizSessionStore } from '@/store/quizSession';
-
-/** Moves settled entries from the overlay into the cache, so that the UI does not flip back. */
-function applyToReviewCache(queryClient: QueryClient, entries: OutboxEntry[]): void {
-  void queryClient.cancelQueries({
-    queryKey: queryKeys.review,
-    predicate: (query) => query.state.data !== undefined,
-  });
-  queryClient.setQueryData(
-    reviewSummaryQuery.queryKey,
-    (summary) => summary && applyToReviewSummary(summary, entries),
-  );
-  queryClient.setQueryData(
-    reviewItemsQuery.queryKey,
-    (items) => items && applyToReviewItems(items, entries),
-  );
-}
 
 /** Sends the outbox, and refetches progress once it is empty and no run is under way. */
 export function useOutboxSync(): void {
@@ -38,7 +22,7 @@ export function useOutboxSync(): void {
   useEffect(
     () =>
       scheduleOutboxFlushes(session, (entries) => {
-        applyToReviewCache(queryClient, entries);
+        cacheSettledEntries(queryClient, entries);
         needsRefetch.current = true;
       }),
     [session, queryClient],

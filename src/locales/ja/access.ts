@@ -6,7 +6,7 @@ export const access = {
   },
   notifiedQuestion: {
     lockedTitle: 'この問題は公開期間を過ぎました',
-    lockedMessage: '過去の問題はプレミアムで解けます。今日の1問は無料です。',
+    lockedMessage: '過去の問題はプレミアムで解けます。\n今日の1問は無料です。',
     missingTitle: 'この問題は見つかりませんでした',
     missingMessage: 'かわりに、今日の1問を解いてみましょう。',
     openToday: '今日の1問を解く',

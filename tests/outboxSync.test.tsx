@@ -1,0 +1,73 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { endSession, startSession } from '@/store/auth';
+import { enqueueAttempt } from '@/store/outbox';
+
+import { TODAY } from '../dev/api/fixtures';
+import { advanceTime, answerQuestions, CORRECT_CHOICE, renderRun } from './quiz/quizActions';
+import { renderApp, restartApp, setOnline } from './support/renderApp';
+
+const answerDailyWrongly = ({ api }) =>
+  act(async () =>
+    enqueueAttempt({
+      question: api.getQuestion(`daily-${TODAY}`),
+      chosenIndex: 0,
+      msTaken: 900,
+      mode: 'daily',
+    }),
+  );
+
+async function renderHome() {
+  const app = await renderApp();
+  await screen.findByText('Study by topic');
+  return app;
+}
+
+test('a stored answer stays visible while the refetch is pending', async () => {
+  const app = await renderHome();
+  app.api.holdRoute('GET /daily/today');
+  app.api.holdRoute('GET /review/summary');
+
+  await answerDailyWrongly(app);
+  await advanceTime(100);
+
+  expect(app.api.attempts).toHaveLength(1);
+  expect(screen.getByText('Solved')).toBeOnTheScreen();
+  expect(screen.getByText('1 saved')).toBeOnTheScreen();
+});
+
+test('progress is refetched once per run, after its last answer', async () => {
+  const { api } = await renderRun();
+
+  await answerQuestions([CORRECT_CHOICE]);
+  expect(api.getRequests('GET /progress')).toHaveLength(1);
+  await answerQuestions([CORRECT_CHOICE]);
+
+  expect(api.getRequests('GET /progress')).toHaveLength(2);
+});
+
+test('an unsent answer is stored after a restart', async () => {
+  const app = await renderHome();
+  await setOnline(app, false);
+  await answerDailyWrongly(app);
+  app.api.isReachable = true;
+
+  await restartApp(app);
+
+  await waitFor(() => expect(app.api.attempts).toHaveLength(1));
+});
+
+test("the next account neither sees nor sends the previous account's unsent answer", async () => {
+  const app = await renderHome();
+  const recover = app.api.failRoute('POST /attempts');
+  await answerDailyWrongly(app);
+  await act(async () => endSession());
+  recover();
+  app.api.session = { token: 'second-token', user: { id: 'account-2', email: null } };
+
+  await act(async () => startSession(app.api.session));
+  await advanceTime(5_000);
+
+  expect(screen.getByText('Not solved')).toBeOnTheScreen();
+  expect(app.api.attempts).toEqual([]);
+});
