@@ -37,15 +37,6 @@ def describe_exception(_logger: WrappedLogger, _method: str, event: EventDict) -
     return event
 
 
-def describe_request(_logger: WrappedLogger, _method: str, event: EventDict) -> EventDict:
-    """Replace uvicorn's access line by fields, without the client address and the query."""
-    arguments = event.pop("positional_args", ())
-    if event["logger"] == "uvicorn.access":
-        _client, method, target, _version, status = arguments
-        event.update(event="request", method=method, path=target.partition("?")[0], status=status)
-    return event
-
-
 def drop_color_message(_logger: WrappedLogger, _method: str, event: EventDict) -> EventDict:
     """Remove the copy with terminal escape codes that uvicorn attaches to some messages."""
     event.pop("color_message", None)
@@ -68,14 +59,12 @@ def configure_logging() -> None:
     handler = logging.StreamHandler(sys.stdout)
     handler.setFormatter(
         structlog.stdlib.ProcessorFormatter(
-            pass_foreign_args=True,
             processors=[
                 structlog.stdlib.add_log_level,
                 structlog.stdlib.add_logger_name,
                 structlog.stdlib.ExtraAdder(),
                 structlog.processors.TimeStamper(fmt="iso"),
                 describe_exception,
-                describe_request,
                 drop_color_message,
                 structlog.stdlib.ProcessorFormatter.remove_processors_meta,
                 redact_text,

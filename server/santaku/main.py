@@ -17,6 +17,9 @@ from santaku.context import Integrations
 from santaku.logs import configure_logging
 from santaku.notifications.gorush import GorushSender
 
+# uvicorn's default of 5 seconds kills every worker that is still importing on a busy host.
+WORKER_HEALTHCHECK_TIMEOUT_SECONDS = 60
+
 
 def load_release_config() -> ReleaseConfig:
     """Exit with the names of the missing or invalid settings, and never their values."""
@@ -63,8 +66,11 @@ def run_release_server() -> None:
         host=config.listen_address,
         port=config.port,
         workers=config.web_concurrency,
+        timeout_worker_healthcheck=WORKER_HEALTHCHECK_TIMEOUT_SECONDS,
         forwarded_allow_ips=config.forwarded_allow_ips,
         log_config=None,
+        # The proxy logs requests, at a fraction of the cost.
+        access_log=False,
     )
 
 

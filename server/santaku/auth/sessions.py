@@ -2,7 +2,7 @@
 
 import uuid
 from datetime import datetime, timedelta
-from functools import cache
+from functools import cache, lru_cache
 
 import jwt
 from pydantic import SecretStr
@@ -45,6 +45,9 @@ def encode_session_token(session_id: uuid.UUID, secret_key: SecretStr) -> str:
     return jwt.encode(claims, load_signing_key(secret_key), TOKEN_ALGORITHM)
 
 
+# The signature check is a large part of a request. Revocation and expiry are not cached:
+# they are read from the session row.
+@lru_cache(maxsize=20_000)
 def decode_session_token(token: str, secret_key: SecretStr) -> uuid.UUID:
     try:
         claims = jwt.decode(

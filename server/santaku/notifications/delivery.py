@@ -37,6 +37,9 @@ async def send_due_notifications(
         logger.info("notifications_sent", learner_count=len(claims), failure_count=len(failures))
         if failures:
             await record_failures(context, claims, failures)
+            # The gateway is probably down. The remaining learners stay due for the next run.
+            if all(is_undelivered(claim, failures) for claim in claims):
+                return
 
 
 async def find_daily_question(context: AppContext, connection: AsyncConnection) -> Question | None:
@@ -61,11 +64,15 @@ async def send_batch(
     return failures
 
 
+def is_undelivered(claim: Claim, failures: dict[str, DeliveryFailure]) -> bool:
+    return claim.platforms_by_token.keys() <= failures.keys()
+
+
 async def record_failures(
     context: AppContext, claims: list[Claim], failures: dict[str, DeliveryFailure]
 ) -> None:
     """Prune invalid tokens, and retry the learners whom no device can have notified."""
-    undelivered = [claim for claim in claims if claim.platforms_by_token.keys() <= failures.keys()]
+    undelivered = [claim for claim in claims if is_undelivered(claim, failures)]
     invalid_tokens = [token for token, failure in failures.items() if failure == "invalid_token"]
     async with context.engine.begin() as connection:
         await release_claims(connection, undelivered, context.integrations.clock())

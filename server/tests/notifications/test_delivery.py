@@ -2,9 +2,10 @@ from datetime import timedelta
 
 import pytest
 
+from santaku.notifications import claims
 from santaku.notifications.push import PushMessage
 from tests.support.clock import TODAY
-from tests.support.learners import sign_in
+from tests.support.learners import create_learner, sign_in
 
 TOMORROW = TODAY + timedelta(days=1)
 
@@ -67,6 +68,19 @@ class TestFailures:
 
         assert await run_job_at("01-22 07:02") == ["phone"]
         assert await run_job_at("01-22 07:04") == []
+
+    async def test_outage_leaves_the_remaining_learners_for_the_next_run(
+        self, app, gateway, run_job_at, monkeypatch
+    ):
+        monkeypatch.setattr(claims, "SELECT_DUE_LEARNERS", claims.SELECT_DUE_LEARNERS.limit(1))
+        other = await create_learner(app)
+        await other.register_device("other-phone")
+        await other.put("/settings", json={"notifyEnabled": True, "notifyTime": "07:01"})
+        gateway.stop()
+        await run_job_at("01-22 07:01")
+        gateway.start()
+
+        assert await run_job_at("01-22 07:01:10") == ["other-phone"]
 
     async def test_retry_does_not_cross_into_the_next_local_date(self, gateway, run_job_at):
         gateway.stop()

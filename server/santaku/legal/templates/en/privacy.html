@@ -22,7 +22,7 @@
 <p>Your phone keeps your sign-in, your settings and subscription status, and any answers that are waiting to be sent.</p>
 
 <h2>Diagnostics</h2>
-<p>When the app fails, it may send Sentry a report with the error, the app version and the device model. Reports are not linked to you: they carry no account ID, installation ID or e-mail address. The server logs which pages were requested, without e-mail addresses, codes or tokens.</p>
+<p>When the app fails, it may send Sentry a report with the error, the app version and the device model. Reports are not linked to you: they carry no account ID, installation ID or e-mail address. To find faults and abuse, our servers log requests and errors. These logs can hold an IP address, but no e-mail address, code or token.</p>
 
 <h2>Who else handles data</h2>
 <p>Our hosting and e-mail providers process data on our behalf. Apple and Google handle sign-in, purchases and the delivery of notifications when you use them, under their own policies. These companies and Sentry may process data outside Japan. We disclose nothing else unless the law requires it.</p>
