@@ -2,11 +2,11 @@ import { defineConfig } from '@playwright/test';
 
 import { API_PORT, API_URL, APP_PORT, APP_URL, findChromium } from './e2e/support/environment';
 
-const STARTUP_TIMEOUT_MS = 600_000;
+const STARTUP_TIMEOUT_MS = 900_000;
 const PUBLISHING_SPEC = 'console/publishing.spec.ts';
 
 const apiServer = {
-  command: 'poetry -C server run python -m dev.e2e_server',
+  command: 'poetry -C server run python -m dev --temporary-database',
   url: `${API_URL}/health`,
   env: { PORT: String(API_PORT) },
   timeout: STARTUP_TIMEOUT_MS,

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AxiosError } from 'axios';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { configureApi } from '@/api/client';
 
