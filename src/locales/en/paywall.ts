@@ -28,11 +28,11 @@ export const paywall: Translation<typeof ja> = {
   startTrial: 'Start 3-day free trial',
   subscribe: 'Subscribe',
   trialTerms:
-    'Then %{price} a month, renewing automatically. To pay nothing, cancel in your store settings at least 24 hours before the trial ends.',
+    'Then %{price} a month, renewing automatically. Cancel in the store 24 hours before the trial ends to pay nothing.',
   terms:
     '%{price} a month renews automatically until you cancel. Cancel any time in your store settings.',
   loadingPrice: 'Getting the price',
-  slowStore: 'Still waiting for the store. This can take a moment.',
+  slowStore: 'Still waiting for the store',
   manage: 'Manage subscription',
   continue: 'Keep studying',
   unavailable: {

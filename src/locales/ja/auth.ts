@@ -26,7 +26,7 @@ export const auth = {
     changeAddress: 'メールアドレスを変更',
   },
   errors: {
-    invalidEmail: 'メールアドレスの形式を確認してください。',
+    invalidEmail: 'アドレスの形式を確認してください。',
     invalidCode: 'コードが違うか、有効期限が切れています。',
     rateLimited: '試行回数が上限に達しました。約%{count}分後にもう一度お試しください。',
     offline: '接続できません。通信環境を確認して、もう一度お試しください。',

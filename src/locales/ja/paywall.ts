@@ -25,7 +25,7 @@ export const paywall = {
     '無料体験後は月額%{price}で自動更新されます。体験終了の24時間前までにストアの設定で解約すれば、料金はかかりません。',
   terms: '解約するまで月額%{price}で自動更新されます。解約はストアの設定からいつでもできます。',
   loadingPrice: '価格を確認しています',
-  slowStore: 'ストアの応答を待っています。このまま少しお待ちください。',
+  slowStore: 'ストアの応答を待っています',
   manage: 'サブスクリプションを管理',
   continue: '学習をつづける',
   unavailable: {
@@ -36,7 +36,7 @@ export const paywall = {
     cancelled: { title: '購入をキャンセルしました', message: '料金は発生していません。' },
     declined: {
       title: '購入を完了できませんでした',
-      message: 'お支払い方法を確認して、もう一度お試しください。',
+      message: 'お支払い方法を確認して、\nもう一度お試しください。',
     },
     unavailable: {
       title: 'ストアに接続できません',
