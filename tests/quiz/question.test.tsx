@@ -70,9 +70,9 @@ describe('question', () => {
     await answerQuestions([CORRECT_CHOICE]);
 
     expect(queryQuestionNumber(2)).toBeOnTheScreen();
-releaseUpload();
-await advanceTime(0);
-});
+    releaseUpload();
+    await advanceTime(0);
+  });
 });
 
 describe('first event wins', () => {

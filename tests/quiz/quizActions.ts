@@ -57,6 +57,7 @@ export async function renderRun({
     isSubscribed: true,
     arrange: (testApp) => {
       testApp.api.settings = { ...testApp.api.settings, notifyEnabled: true, ...settings };
+      testApp.services.push.permission = 'granted';
       // A notification opens the Quiz route without depending on the layout of another screen.
       testApp.services.push.tapNotification(`daily-${TODAY}`);
       return arrange?.(testApp);

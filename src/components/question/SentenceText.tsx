@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { useIsNarrowScreen } from '@/components/ui/useIsNarrowScreen';
 import { BLANK, fillBlank, splitDialogue, splitWords } from '@/domain/sentence';
 import { useTheme } from '@/lib/theme';
 import { TEXT_VARIANTS } from '@/lib/themeTokens';
+
+const WORD_GAP_EM = 0.28;
 
 const BLANK_SIZES = {
   question: 'h-8.5 w-21.5 rounded-[10px] border-2',
@@ -42,6 +44,7 @@ export function SentenceText({
   style,
 }: SentenceTextProps): ReactElement {
   const { tw } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const isNarrow = useIsNarrowScreen();
   const variant = isNarrow && requestedVariant === 'sentence' ? 'sentenceSmall' : requestedVariant;
   const color = isOnHero ? 'onHero' : 'textPrimary';
@@ -108,7 +111,7 @@ export function SentenceText({
             aria-hidden
             style={[
               tw.style('flex-row flex-wrap items-center', { 'justify-center': isCentered }),
-              { columnGap: TEXT_VARIANTS[variant].fontSize * 0.28 },
+              { columnGap: TEXT_VARIANTS[variant].fontSize * fontScale * WORD_GAP_EM },
             ]}
           >
             {splitWords(line).map(renderWord)}

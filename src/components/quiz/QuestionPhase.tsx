@@ -11,6 +11,7 @@ import { useInputLock } from '@/components/quiz/useInputLock';
 import { useStopwatch } from '@/components/quiz/useStopwatch';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { createChoiceAnswer, type ChoiceAnswer } from '@/domain/quizSession';
 import { useSettings } from '@/hooks/useSettings';
 import { useTheme } from '@/lib/theme';
@@ -38,7 +39,8 @@ export function QuestionPhase({
   const { showTranslation, timerSeconds } = useSettings();
   const stopwatch = useStopwatch(isPaused);
   const isLocked = useInputLock(CHOICE_LOCK_MS);
-  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
+  const isLargeText = useIsLargeText();
+  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT || isLargeText;
   const limitMs = timerSeconds === null ? null : timerSeconds * 1000;
 
   function submitChoice(chosenIndex: number | null): void {

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Switch } from '@/components/ui/Switch';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import type { ReviewReason } from '@/domain/outbox';
 import { useReviewReason } from '@/hooks/useReview';
 import { useTranslation } from '@/lib/i18n';
@@ -26,7 +27,10 @@ export function ReviewControls({
   const reason = useReviewReason(questionId);
   const [removedReason, setRemovedReason] = useState<ReviewReason | null>(null);
   const isStored = reason !== null;
-  const rowStyle = tw`-mt-1 min-h-11 flex-row items-center justify-between gap-2`;
+  const isSingleRow = !useIsLargeText();
+  const rowStyle = isSingleRow
+    ? tw`-mt-1 min-h-11 flex-row items-center justify-between gap-2`
+    : tw`items-start gap-1`;
 
   function removeItem(): void {
     setRemovedReason(reason);
@@ -40,7 +44,12 @@ export function ReviewControls({
   if (isReviewRun && isCorrect) {
     return (
       <View style={rowStyle}>
-        <AppText variant="note" color="textSecondary" aria-live="polite" style={tw`flex-1`}>
+        <AppText
+          variant="note"
+          color="textSecondary"
+          aria-live="polite"
+          style={isSingleRow && tw`flex-1`}
+        >
           {t(isStored ? 'quiz.review.removePrompt' : 'quiz.review.removed')}
         </AppText>
         <Button
@@ -48,7 +57,6 @@ export function ReviewControls({
           icon={isStored ? 'remove-circle' : 'arrow-undo'}
           label={t(isStored ? 'quiz.review.remove' : 'common.undo')}
           onPress={isStored ? removeItem : restoreItem}
-          style={tw`max-w-3/4`}
         />
       </View>
     );
@@ -63,7 +71,11 @@ export function ReviewControls({
         onValueChange={isStored ? removeItem : restoreItem}
       />
       {isStored && (
-        <AppText variant="caption" color="textSecondary" style={tw`flex-1 text-right`}>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          style={isSingleRow && tw`flex-1 text-right`}
+        >
           {t('quiz.review.saved')}
         </AppText>
       )}
