@@ -6,7 +6,9 @@ import pytest
 from santaku.admin.app import FEATURES, MAX_FORM_BYTES
 from santaku.admin.page import TOKEN_COOKIE
 from santaku.admin.routes import sign_in
+from santaku.app import create_app
 from santaku.spreadsheets.limits import MAX_FILE_BYTES
+from tests.support.console import Browser
 
 
 def list_paths(method, features):
@@ -102,3 +104,11 @@ async def test_body_past_the_limit_is_refused(editor, path, byte_count):
 
     assert response.status_code == 413
     assert "That is too large" in response.text
+
+
+async def test_database_outage_shows_an_html_page(config, integrations, tmp_path):
+    unreachable = config.model_copy(update={"database_url": f"postgresql:///none?host={tmp_path}"})
+
+    page = await Browser(create_app(unreachable, integrations)).open("/")
+
+    assert (page.status, page.list_texts("h1")) == (503, ["Temporarily unavailable"])
