@@ -1,4 +1,5 @@
 import { getReviewSummary } from '@/api/generated';
+import { fillBlank } from '@/domain/sentence';
 
 import { openTab } from './support/accountScreens';
 import { chooseAnswer, clickButton, findShownQuestion, loadFirstChapter } from './support/quiz';
@@ -20,30 +21,26 @@ async function openReview(page, signIn) {
   return { auth: session.token, questions };
 }
 
-async function swipeAndDelete(page, row) {
-  const { x, y, width, height } = await row.boundingBox();
-  const actionCenter = { x: x + width - 40, y: y + height / 2 };
-  await page.mouse.move(actionCenter.x, actionCenter.y);
+async function swipeAndDelete(page, question) {
+  const row = getReviewRow(page, question);
+  await row.hover({ position: { x: 300, y: 20 } });
   await page.mouse.down();
-  await page.mouse.move(x + 100, actionCenter.y, { steps: 10 });
+  await page.mouse.move(100, (await row.boundingBox()).y + 20, { steps: 10 });
   await page.mouse.up();
-  await page
-    .getByRole('button', { name: /^Delete: / })
-    .first()
-    .click();
+  await clickButton(page, `Delete: ${fillBlank(question.sentence, 'blank')}`);
 }
 
 test('a swipe deletes an item, and Undo restores it', async ({ page, signIn }) => {
   const { auth, questions } = await openReview(page, signIn);
   const row = getReviewRow(page, questions[0]);
 
-  await swipeAndDelete(page, row);
+  await swipeAndDelete(page, questions[0]);
   await expect(row).toBeHidden();
   await clickButton(page, 'Undo');
   await expect(row).toBeVisible();
   expect((await getReviewSummary({ auth })).data).toHaveLength(2);
 
-  await swipeAndDelete(page, row);
+  await swipeAndDelete(page, questions[0]);
   await expect
     .poll(async () => (await getReviewSummary({ auth })).data)
     .toEqual([{ questionId: questions[1].id, reason: 'wrong' }]);

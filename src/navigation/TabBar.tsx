@@ -78,11 +78,8 @@ function Tab({ name, isSelected, badgeCount, onPress }: TabProps): ReactElement 
       onPress={onPress}
       style={tw`flex-1 items-center gap-0.5 pt-1.5`}
     >
-      <View
-        style={tw.style('h-7.5 w-14 items-center justify-center rounded-full', {
-          'bg-primarySubtle': isSelected,
-        })}
-      >
+      <View style={tw`h-7.5 w-14 items-center justify-center`}>
+        {isSelected && <View style={tw`absolute inset-0 rounded-full bg-primarySubtle`} />}
         <Icon name={isSelected ? ICONS[name] : `${ICONS[name]}-outline`} size={22} color={color} />
         {badgeCount > 0 && <CountBadge count={badgeCount} style={tw`absolute -top-1 left-9`} />}
       </View>

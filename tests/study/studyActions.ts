@@ -39,12 +39,12 @@ export function createProgress(overrides: Partial<Progress> = {}): Progress {
 
 /** Stores an attempt for each of the first `verdicts.length` questions of the chapter. */
 export function storeAttempts({ api }: TestApp, chapterId: string, verdicts: boolean[]): void {
-  const questions = api.getChapterQuestions(chapterId);
-  verdicts.forEach((isCorrect, index) =>
+  const questions = api.getChapterQuestions(chapterId).slice(0, verdicts.length);
+  questions.forEach(({ id, correctIndex }, index) =>
     api.attempts.push({
       id: `attempt-${api.attempts.length}`,
-      questionId: questions[index].id,
-      chosenIndex: isCorrect ? questions[index].correctIndex : 0,
+      questionId: id,
+      chosenIndex: verdicts[index] ? correctIndex : 0,
       msTaken: 2000,
       mode: 'order',
       createdAt: `${TODAY}T00:00:00Z`,

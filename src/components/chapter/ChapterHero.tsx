@@ -4,11 +4,12 @@ import { View } from 'react-native';
 
 import type { Chapter } from '@/api/generated';
 import { Mascot } from '@/components/mascots/Mascot';
+import { useTextSpace } from '@/components/study/useTextSpace';
 import { AppText } from '@/components/ui/AppText';
 import { HeroHeader } from '@/components/ui/HeroHeader';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScoreRing } from '@/components/ui/ScoreRing';
-import { useIsNarrowScreen } from '@/components/ui/useIsNarrowScreen';
+import { preventWordBreaks } from '@/domain/lineBreaks';
 import { getScorePercent } from '@/domain/score';
 import { getLocalizedTitle } from '@/lib/format';
 import { useTranslation } from '@/lib/i18n';
@@ -37,7 +38,7 @@ export function ChapterHero({ chapter }: { chapter: Chapter | undefined }): Reac
 function ChapterSummary({ chapter }: { chapter: Chapter }): ReactElement {
   const { tw } = useTheme();
   const { t, locale } = useTranslation();
-  const isNarrow = useIsNarrowScreen();
+  const isNarrow = useTextSpace() !== 'regular';
   const { order, questionCount, answeredCount, correctCount } = chapter;
   const hasAnswers = answeredCount > 0;
   return (
@@ -47,7 +48,7 @@ function ChapterSummary({ chapter }: { chapter: Chapter }): ReactElement {
           {t('common.chapterNumber', { order })}
         </AppText>
         <AppText role="heading" variant={isNarrow ? 'title2' : 'title1'} color="onHero">
-          {getLocalizedTitle(chapter, locale)}
+          {preventWordBreaks(getLocalizedTitle(chapter, locale))}
         </AppText>
         <AppText variant="note" color="onHeroSecondary">
           {hasAnswers

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import type { Section } from '@/api/generated';
 import { AnswerBubble } from '@/components/question/AnswerBubble';
 import { CorrectCount, describeCorrectCount } from '@/components/study/CorrectCount';
+import { useTextSpace } from '@/components/study/useTextSpace';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { useIsNarrowScreen } from '@/components/ui/useIsNarrowScreen';
 import { countVerdicts } from '@/domain/chapterRun';
 import { getLocalizedTitle } from '@/lib/format';
 import { useTranslation } from '@/lib/i18n';
@@ -21,7 +21,7 @@ interface SectionCardProps {
 export function SectionCard({ chapterOrder, section, onPress }: SectionCardProps): ReactElement {
   const { tw } = useTheme();
   const { t, locale } = useTranslation();
-  const isNarrow = useIsNarrowScreen();
+  const isNarrow = useTextSpace() !== 'regular';
   const sectionNumber = `${chapterOrder}-${section.order}`;
   const title = getLocalizedTitle(section, locale);
   const counts = countVerdicts(section.questions);

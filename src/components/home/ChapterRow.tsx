@@ -3,12 +3,12 @@ import { View } from 'react-native';
 
 import type { Chapter } from '@/api/generated';
 import { CorrectCount, describeCorrectCount } from '@/components/study/CorrectCount';
+import { useTextSpace } from '@/components/study/useTextSpace';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Touchable } from '@/components/ui/Touchable';
-import { useIsNarrowScreen } from '@/components/ui/useIsNarrowScreen';
 import { useOpenChapter } from '@/hooks/useOpenChapter';
 import { formatChapterTitle, getLocalizedTitle } from '@/lib/format';
 import { useTranslation } from '@/lib/i18n';
@@ -30,7 +30,7 @@ export function ChapterRow({ chapter }: { chapter: Chapter }): ReactElement {
     isLocked && t('common.locked'),
   ];
   // Only Japanese on a regular screen is short enough for one line.
-  const isStacked = useIsNarrowScreen() || locale === 'en';
+  const isStacked = useTextSpace() !== 'regular' || locale === 'en';
   const lineStyle = tw`max-w-full flex-row flex-wrap items-center gap-x-2`;
   const masteredChip = isMastered && (
     <Chip tone="warning" icon="star" label={t('study.mastered')} style={tw`min-h-5 px-1.5`} />

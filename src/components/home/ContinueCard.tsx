@@ -2,14 +2,15 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { LinkCard } from '@/components/study/LinkCard';
+import { useTextSpace } from '@/components/study/useTextSpace';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { IconTile } from '@/components/ui/IconTile';
 import { ProgressRing } from '@/components/ui/ProgressRing';
-import { useIsNarrowScreen } from '@/components/ui/useIsNarrowScreen';
 import { estimateMinutes, type ResumeTarget } from '@/domain/chapterRun';
+import { preventWordBreaks } from '@/domain/lineBreaks';
 import { formatChapterTitle } from '@/lib/format';
 import { useTranslation } from '@/lib/i18n';
 import { useTheme } from '@/lib/theme';
@@ -34,7 +35,7 @@ export function ContinueCard({
   const { tw } = useTheme();
   const translator = useTranslation();
   const { t } = translator;
-  const isNarrow = useIsNarrowScreen();
+  const isNarrow = useTextSpace() !== 'regular';
   const title = formatChapterTitle(chapter, translator);
   const stage = resumeIndex > 0 ? 'continue' : 'start';
   const actionLabel = t(`home.resume.${stage}Action`, { number: resumeIndex + 1 });
@@ -58,7 +59,7 @@ export function ContinueCard({
         <View style={tw`flex-1 items-start`}>
           <Chip tone="hero" icon="play" label={t(`home.resume.${stage}Label`)} style={tw`mb-2`} />
           <AppText variant={isTitleLarge ? 'title1' : 'title2'} color="onHero">
-            {title}
+            {preventWordBreaks(title)}
           </AppText>
           <AppText variant="note" color="onHeroSecondary">
             {t('home.resume.remaining', {

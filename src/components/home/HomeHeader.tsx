@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Mark } from '@/components/mascots/Mark';
+import { useTextSpace } from '@/components/study/useTextSpace';
 import { AppText } from '@/components/ui/AppText';
-import { useIsNarrowScreen } from '@/components/ui/useIsNarrowScreen';
 import { getDayPeriod } from '@/domain/dates';
 import { useNow } from '@/hooks/useNow';
 import { formatDate } from '@/lib/format';
@@ -13,7 +13,7 @@ import { useTheme } from '@/lib/theme';
 export function HomeHeader({ trailing }: { trailing: ReactNode }): ReactElement {
   const { tw } = useTheme();
   const { t, locale } = useTranslation();
-  const isNarrow = useIsNarrowScreen();
+  const isNarrow = useTextSpace() !== 'regular';
   const now = useNow();
   return (
     <View style={tw`flex-row items-center gap-2.5 pb-1 pt-3`}>

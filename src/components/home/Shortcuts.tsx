@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { PracticeEntry } from '@/api/generated';
+import { useTextSpace } from '@/components/study/useTextSpace';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
-import { useIsNarrowScreen } from '@/components/ui/useIsNarrowScreen';
 import { usePracticeEntries } from '@/hooks/useDaily';
 import { useHasAccess } from '@/hooks/useEntitlement';
 import { useReviewCount } from '@/hooks/useReview';
@@ -28,10 +28,11 @@ export function Shortcuts(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasAccess = useHasAccess();
+  const isSideBySide = useTextSpace() !== 'minimal';
   const reviewCount = useReviewCount();
   const { data: entries = [] } = usePracticeEntries();
   return (
-    <View style={tw`flex-row gap-2.5`}>
+    <View style={tw.style('gap-2.5', { 'flex-row': isSideBySide })}>
       <Shortcut
         icon="albums"
         tone="primary"
@@ -63,13 +64,15 @@ interface ShortcutProps {
 function Shortcut({ icon, tone, title, subtitle, isLocked, onPress }: ShortcutProps): ReactElement {
   const { tw } = useTheme();
   const { t } = useTranslation();
-  const isNarrow = useIsNarrowScreen();
+  const textSpace = useTextSpace();
+  const isNarrow = textSpace === 'narrow';
   return (
     <Card
       aria-label={[title, subtitle, ...(isLocked ? [t('common.locked')] : [])].join(', ')}
       onPress={onPress}
       style={tw.style(
-        'min-h-17 flex-1 p-3',
+        'min-h-17 p-3',
+        textSpace !== 'minimal' && 'flex-1',
         isNarrow ? 'gap-1.5' : 'flex-row items-center gap-2.5',
       )}
     >

@@ -6,10 +6,10 @@ import type { DailyQuestion } from '@/api/generated';
 import { SentenceText } from '@/components/question/SentenceText';
 import { VerdictSymbol } from '@/components/question/VerdictSymbol';
 import { VERDICT_TONES } from '@/components/quiz/VerdictHeading';
+import { useTextSpace } from '@/components/study/useTextSpace';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { useIsNarrowScreen } from '@/components/ui/useIsNarrowScreen';
 import type { Verdict } from '@/domain/quiz';
 import { getCorrectChoice } from '@/domain/sentence';
 import { useTranslation } from '@/lib/i18n';
@@ -27,7 +27,7 @@ export function SolvedDailyCard({
   const { tw } = useTheme();
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isNarrow = useIsNarrowScreen();
+  const isNarrow = useTextSpace() !== 'regular';
   const { background, foreground } = VERDICT_TONES[verdict];
   const label = [
     t('common.dailyQuestion'),

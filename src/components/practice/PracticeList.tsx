@@ -3,6 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { PracticeEntry } from '@/api/generated';
+import { RestingIllustration } from '@/components/mascots/RestingIllustration';
 import {
   describePracticeEntry,
   PracticeEntryContent,
@@ -12,8 +13,8 @@ import { StudyList } from '@/components/study/StudyList';
 import { AppText } from '@/components/ui/AppText';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { ListCell } from '@/components/ui/ListCell';
-import { Notice } from '@/components/ui/Notice';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { TitledMessage } from '@/components/ui/TitledMessage';
 import { Touchable } from '@/components/ui/Touchable';
 import { buildPracticeRows, type PracticeListRow } from '@/domain/practiceList';
 import { useQuizLauncher } from '@/hooks/useQuizLauncher';
@@ -80,13 +81,13 @@ export function PracticeList({ entries }: { entries: PracticeEntry[] }): ReactEl
           </View>
         }
         ListEmptyComponent={
-          <Notice
-            tone="primary"
-            icon="albums"
-            title={t('practice.firstDay.title')}
-            message={t('practice.firstDay.message')}
-            style={tw`mt-3`}
-          />
+          <View style={tw`pt-10`}>
+            <TitledMessage
+              illustration={<RestingIllustration />}
+              title={t('practice.firstDay.title')}
+              message={t('practice.firstDay.message')}
+            />
+          </View>
         }
       />
       <FailureSnackbar request={launcher} />

@@ -5,6 +5,7 @@ import type { Chapter } from '@/api/generated';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
+import { preventWordBreaks } from '@/domain/lineBreaks';
 import { getMasteryLevel, type MasteryLevel } from '@/domain/mastery';
 import { useOpenChapter } from '@/hooks/useOpenChapter';
 import { formatChapterTitle, getLocalizedTitle } from '@/lib/format';
@@ -69,7 +70,7 @@ export function MasteryTile({ chapter }: { chapter: Chapter }): ReactElement {
         weight="bold"
         color={text}
       >
-        {title}
+        {preventWordBreaks(title)}
       </AppText>
     </Touchable>
   );

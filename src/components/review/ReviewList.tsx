@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Chapter, ReviewItem } from '@/api/generated';
@@ -20,7 +20,11 @@ interface ReviewListProps {
   chapters: Chapter[];
 }
 
-export function ReviewList({ items, chapters }: ReviewListProps): ReactElement {
+/** Memoized, because its parent re-renders under the quiz whenever an answer enters the outbox. */
+export const ReviewList = memo(function ReviewList({
+  items,
+  chapters,
+}: ReviewListProps): ReactElement {
   const { tw } = useTheme();
   const { t } = useTranslation();
   const startQuiz = useStartQuiz();
@@ -65,4 +69,4 @@ export function ReviewList({ items, chapters }: ReviewListProps): ReactElement {
       }
     />
   );
-}
+});

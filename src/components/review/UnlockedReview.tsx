@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 
 import { isForbidden } from '@/api/errors';
 import { RestingIllustration } from '@/components/mascots/RestingIllustration';
@@ -20,7 +20,10 @@ export function UnlockedReview(): ReactElement {
   const deletedId = useStagedReviewDeletion();
   const itemsQuery = useReviewItems();
   const chaptersQuery = useChapters();
-  const items = itemsQuery.data?.filter(({ questionId }) => questionId !== deletedId) ?? [];
+  const items = useMemo(
+    () => itemsQuery.data?.filter(({ questionId }) => questionId !== deletedId) ?? [],
+    [itemsQuery.data, deletedId],
+  );
   const isListVisible = items.length > 0 && chaptersQuery.data && !isForbidden(itemsQuery.error);
   return (
     <Screen header={!isListVisible && <PinnedTitle title={t('study.tabs.Review')} />}>

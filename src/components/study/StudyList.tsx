@@ -1,5 +1,6 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement } from 'react';
 
 import { FailureSnackbar } from '@/components/study/FailureSnackbar';
 import { useRefreshControl } from '@/components/study/useRefreshControl';
@@ -24,9 +25,12 @@ export function StudyList<Item>({
   const { isPastThreshold, onScroll } = useScrollThreshold();
   const refresh = useRefresh();
   const refreshControl = useRefreshControl(refresh);
+  const list = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(list);
   return (
     <>
       <FlashList
+        ref={list}
         contentContainerStyle={tw.style('px-5', { paddingBottom: bottomInset })}
         // Keeping a row in position would scroll the header whenever its height changes.
         maintainVisibleContentPosition={{ disabled: true }}

@@ -5,7 +5,7 @@ export const practice = {
   solvedWith: '解答済み・%{verdict}',
   unlock: '過去の問題をすべてひらく',
   firstDay: {
-    title: '明日から1問ずつ増えていきます',
+    title: '毎日1問ずつ増えます',
     message: '解き逃した問題も、ここに残ります。',
   },
   emptyTitle: 'まだ問題が届いていません',
