@@ -8,7 +8,6 @@ from datetime import date
 
 from openpyxl import Workbook
 from openpyxl.cell import Cell as WorkbookCell
-from openpyxl.cell import WriteOnlyCell
 from openpyxl.styles import Alignment, Font, NamedStyle, PatternFill
 from openpyxl.utils import get_column_letter
 from openpyxl.worksheet.worksheet import Worksheet
@@ -40,7 +39,9 @@ def write_csv(sheet: OutputSheet) -> bytes:
 
 
 def write_workbook(sheets: Sequence[OutputSheet]) -> bytes:
-    workbook = Workbook(write_only=True)
+    # A write-only workbook omits the sheet's dimensions, which makes an import parse it twice.
+    workbook = Workbook()
+    workbook.remove(workbook.worksheets[0])
     for style in create_styles():
         workbook.add_named_style(style)
     for sheet in sheets:
@@ -79,7 +80,8 @@ def create_styles() -> list[NamedStyle]:
 
 
 def create_cell(worksheet: Worksheet, value: Cell, style_name: str) -> WorkbookCell:
-    cell = WriteOnlyCell(worksheet)
+    # Appending the cell gives it its real position.
+    cell = WorkbookCell(worksheet, row=1, column=1)
     cell.style = style_name
     if isinstance(value, date):
         cell.value = value
