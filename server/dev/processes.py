@@ -1,11 +1,12 @@
-"""Runs the release server as a child process, for tests and benchmarks."""
+"""Runs a server as a child process, for tests and benchmarks."""
 
 import os
 import subprocess
 import sys
 import time
 from collections.abc import Iterator, Mapping
-from contextlib import contextmanager, suppress
+from contextlib import AbstractContextManager, contextmanager, suppress
+from dataclasses import dataclass
 from pathlib import Path
 
 import httpx
@@ -24,24 +25,38 @@ RELEASE_SETTINGS = {
 """Every required setting of the release server except DATABASE_URL."""
 
 
+@dataclass(frozen=True)
+class ServerProcess:
+    url: str
+    process_id: int
+
+
+def run_release_process(
+    settings: Mapping[str, str], log_path: Path
+) -> AbstractContextManager[ServerProcess]:
+    return run_server_process("santaku.main", {**RELEASE_SETTINGS, **settings}, log_path)
+
+
 @contextmanager
-def run_release_process(settings: Mapping[str, str], log_path: Path) -> Iterator[str]:
-    """Yield the server's base URL once it is healthy."""
+def run_server_process(
+    module: str, settings: Mapping[str, str], log_path: Path
+) -> Iterator[ServerProcess]:
+    """Run `module`, which serves on PORT, and yield once its /health succeeds."""
     port = find_free_port()
     url = f"http://127.0.0.1:{port}"
     with (
         log_path.open("w") as log,
         subprocess.Popen(
-            [sys.executable, "-m", "santaku.main"],
+            [sys.executable, "-m", module],
             cwd=SERVER_DIRECTORY,
-            env={**os.environ, **RELEASE_SETTINGS, **settings, "PORT": str(port)},
+            env={**os.environ, **settings, "PORT": str(port)},
             stdout=log,
             stderr=subprocess.STDOUT,
         ) as process,
     ):
         try:
             wait_until_healthy(process, url, log_path)
-            yield url
+            yield ServerProcess(url, process.pid)
         finally:
             process.terminate()
 

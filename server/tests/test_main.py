@@ -78,8 +78,8 @@ def release_server(tmp_path_factory):
             "SMTP_SECURITY": "none",
         }
         with (
-            run_release_process(settings, log_path) as url,
-            ReleaseServer(url, smtp_server, log_path) as server,
+            run_release_process(settings, log_path) as process,
+            ReleaseServer(process.url, smtp_server, log_path) as server,
         ):
             yield server
     smtp_server.stop()
