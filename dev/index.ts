@@ -12,6 +12,7 @@ import { secureTokenStorage } from '@/services/phone/tokenStorage';
 import type { Services } from '@/services/types';
 
 import { BrowserTimePicker } from './browser/BrowserTimePicker';
+import { preventScrollOnInputFocus } from './browser/inputFocus';
 import { browserConnectivity, browserLinks, browserTokenStorage } from './browser/services';
 import { API_URL_KEY } from './browser/storageKeys';
 import { polyfillFocusedInput } from './browser/textInputState';
@@ -44,6 +45,7 @@ const services: Services = {
 
 if (isBrowser) {
   polyfillFocusedInput();
+  preventScrollOnInputFocus();
 }
 void preventAutoHideAsync();
 registerRootComponent(() => createElement(DevApp, { services, fakes }));

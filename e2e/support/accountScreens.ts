@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import type { TabParamList } from '@/navigation/types';
+
 import { getEmailCode } from './accounts';
 import { clickButton } from './quiz';
 import { expect } from './test';
@@ -17,7 +19,7 @@ export async function signInWithEmail(page: Page, email: string): Promise<void> 
   await expect(page.getByRole('button', { name: /^Chapter 1: / })).toBeVisible();
 }
 
-export async function openTab(page: Page, name: 'Home' | 'Settings'): Promise<void> {
+export async function openTab(page: Page, name: keyof TabParamList): Promise<void> {
   await page.getByRole('tab', { name }).click();
 }
 

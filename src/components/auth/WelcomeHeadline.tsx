@@ -15,7 +15,7 @@ export function WelcomeHeadline(): ReactElement {
       <AppText
         role="heading"
         variant={isCompact ? 'title2' : 'title1'}
-        style={tw.style('text-center', { 'text-[26px] leading-8.5': !isCompact })}
+        style={tw.style('text-center', { 'text-[26px] leading-[34px]': !isCompact })}
       >
         {t('auth.welcome.title')}
       </AppText>

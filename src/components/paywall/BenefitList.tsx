@@ -27,7 +27,7 @@ export function BenefitList(): ReactElement {
   }
 
   return (
-    <View style={tw`grow justify-center gap-4 py-1`}>
+    <View style={tw`gap-4 pb-3 pt-1`}>
       {BENEFITS.map(({ name, icon }) => (
         <View key={name} accessible style={tw`flex-row items-center gap-3`}>
           <IconTile icon={icon} />

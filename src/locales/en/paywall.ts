@@ -22,7 +22,7 @@ export const paywall: Translation<typeof ja> = {
   cancelBadge: 'Cancel any time',
   timeline: {
     start: { title: 'Today', message: 'Everything\nunlocks' },
-    cancel: { title: 'Within 2 days', message: 'Cancel and\npay nothing' },
+    cancel: { title: 'By day 2', message: 'Cancel and\npay nothing' },
     charge: { message: '%{price} a month\nbegins' },
   },
   startTrial: 'Start 3-day free trial',

@@ -60,6 +60,6 @@ export const settings = {
     openStore: 'ストアの管理画面を開く',
     failed: 'アカウントを削除できませんでした',
   },
-  checkConnection: '通信環境を確認して、もう一度お試しください。',
+  checkConnection: '通信環境を確認してください。',
   about: { title: 'このアプリについて' },
 };
