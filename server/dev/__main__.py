@@ -36,7 +36,7 @@ def describe_database_error(error: psycopg.Error, database_url: str) -> str:
 async def prepare_data(context: AppContext) -> None:
     await seed_sample_data(context)
     # Connections belong to this event loop, and uvicorn starts another.
-    await context.engine.dispose()
+    await context.close_connections()
 
 
 def serve_database(database_url: str, host: str) -> None:

@@ -16,6 +16,7 @@ from santaku.audio import router as audio
 from santaku.auth import router as auth
 from santaku.billing import router as billing
 from santaku.body_limit import BodyLimitMiddleware
+from santaku.cache_control import NoStoreMiddleware
 from santaku.config import AppConfig
 from santaku.content import router as content
 from santaku.content.catalog import CatalogCache
@@ -32,14 +33,15 @@ from santaku.review import router as review
 from santaku.schemas import ErrorResponse
 
 MAX_API_BODY_BYTES = 256 * 1024
+# Routers are matched in order, so the busiest come first.
 API_ROUTERS = (
+    content.router,
+    attempts.router,
+    audio.router,
     auth.router,
     accounts.router,
     notifications.router,
     billing.router,
-    content.router,
-    audio.router,
-    attempts.router,
     daily.router,
     review.router,
     progress.router,
@@ -54,7 +56,7 @@ async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
     async with run_jobs(context):
         yield
-    await context.engine.dispose()
+    await context.close_connections()
 
 
 def create_api() -> FastAPI:
@@ -72,6 +74,7 @@ def create_api() -> FastAPI:
     app.add_middleware(
         BodyLimitMiddleware, max_bytes=MAX_API_BODY_BYTES, exempt_path_prefixes=("/admin/",)
     )
+    app.add_middleware(NoStoreMiddleware)
     for router in API_ROUTERS:
         app.include_router(router)
     return app
@@ -83,6 +86,7 @@ def create_app(config: AppConfig, integrations: Integrations) -> FastAPI:
         config=config,
         integrations=integrations,
         engine=create_database_engine(config.database_url),
+        autocommit_engine=create_database_engine(config.database_url, autocommit=True),
         catalog_cache=CatalogCache(),
     )
     app.mount(CONSOLE_PATH, create_console(app.state.context))

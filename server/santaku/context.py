@@ -32,7 +32,13 @@ class AppContext:
     config: AppConfig
     integrations: Integrations
     engine: AsyncEngine
+    autocommit_engine: AsyncEngine
+    """A pool of its own, because switching a pooled connection costs as much as it saves."""
     catalog_cache: CatalogCache
+
+    async def close_connections(self) -> None:
+        await self.engine.dispose()
+        await self.autocommit_engine.dispose()
 
 
 async def get_context(request: Request) -> AppContext:

@@ -81,7 +81,7 @@ async def app(config, integrations):
     async with engine.begin() as connection:
         await connection.execute(DELETE_ALL_ROWS)
     yield app
-    await engine.dispose()
+    await app.state.context.close_connections()
 
 
 @pytest.fixture

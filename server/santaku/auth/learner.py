@@ -19,7 +19,7 @@ from santaku.billing.models import UserEntitlement
 from santaku.clock import get_jst_date
 from santaku.content.catalog import Catalog
 from santaku.content.models import ContentRevision
-from santaku.context import get_context
+from santaku.context import AppContext, get_context
 from santaku.errors import SignInRequiredError
 
 SELECT_LEARNER = (
@@ -39,7 +39,7 @@ SELECT_LEARNER = (
 
 @dataclass(frozen=True, slots=True)
 class Learner:
-    """A signed-in learner, with the transaction, time and content of the current request."""
+    """A signed-in learner, with the connection, time and content of the current request."""
 
     id: uuid.UUID
     session_id: uuid.UUID
@@ -58,34 +58,49 @@ class Learner:
         return moment.astimezone(self.timezone).date()
 
 
-async def authenticate_learner(
-    request: Request,
-    credentials: Annotated[
-        HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
-    ],
-) -> AsyncIterator[Learner]:
-    if credentials is None:
-        raise SignInRequiredError
-    context = await get_context(request)
-    session_id = decode_session_token(credentials.credentials, context.config.secret_key)
-    now = context.integrations.clock()
-    async with context.engine.begin() as connection:
-        result = await connection.execute(SELECT_LEARNER, {"session_id": session_id, "now": now})
-        row = result.first()
-        if row is None:
+Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
+
+
+@dataclass(frozen=True)
+class LearnerAuthenticator:
+    autocommit: bool
+
+    async def __call__(self, request: Request, credentials: Credentials) -> AsyncIterator[Learner]:
+        if credentials is None:
             raise SignInRequiredError
-        user_id, created_at, timezone, access_expires_at, content_revision = row
-        yield Learner(
-            id=user_id,
-            session_id=session_id,
-            created_at=created_at,
-            timezone=ZoneInfo(timezone),
-            is_entitled=access_expires_at is not None and access_expires_at > now,
-            now=now,
-            connection=connection,
-            catalog=await context.catalog_cache.get_catalog(connection, content_revision),
-        )
+        context = await get_context(request)
+        session_id = decode_session_token(credentials.credentials, context.config.secret_key)
+        connect = context.autocommit_engine.connect if self.autocommit else context.engine.begin
+        async with connect() as connection:
+            yield await load_learner(context, connection, session_id)
+
+
+async def load_learner(
+    context: AppContext, connection: AsyncConnection, session_id: uuid.UUID
+) -> Learner:
+    now = context.integrations.clock()
+    row = (await connection.execute(SELECT_LEARNER, {"session_id": session_id, "now": now})).first()
+    if row is None:
+        raise SignInRequiredError
+    user_id, created_at, timezone, access_expires_at, content_revision = row
+    return Learner(
+        id=user_id,
+        session_id=session_id,
+        created_at=created_at,
+        timezone=ZoneInfo(timezone),
+        is_entitled=access_expires_at is not None and access_expires_at > now,
+        now=now,
+        connection=connection,
+        catalog=await context.catalog_cache.get_catalog(connection, content_revision),
+    )
 
 
 # The function scope commits before the response is sent, so a success means "stored".
-CurrentLearner = Annotated[Learner, Depends(authenticate_learner, scope="function")]
+CurrentLearner = Annotated[
+    Learner, Depends(LearnerAuthenticator(autocommit=False), scope="function")
+]
+
+# For a busy route with at most one write statement: it saves the BEGIN and COMMIT round trips.
+AutocommitLearner = Annotated[
+    Learner, Depends(LearnerAuthenticator(autocommit=True), scope="function")
+]

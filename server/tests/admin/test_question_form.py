@@ -134,7 +134,7 @@ async def test_edit_reaches_another_process(form, question_id, learner, config, 
         await client.get(f"/questions/{question_id}")
         await form.submit("Save", {"grammar_point": "習慣"})
         question = (await client.get(f"/questions/{question_id}")).json()
-    await other_app.state.context.engine.dispose()
+    await other_app.state.context.close_connections()
 
     assert question["grammarPoint"] == "習慣"
 

@@ -18,6 +18,7 @@ def config(config, proxy):
 
 @pytest.mark.parametrize("path", ["/chapters", "/health"])
 async def test_outage_gives_503(learner, proxy, path):
+    await learner.get(path)
     await proxy.stop()
 
     # The first request finds a dead pooled connection, and the second cannot connect.

@@ -1,7 +1,7 @@
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import event
+from sqlalchemy import Engine, event
 
 from tests.support.clock import TODAY
 from tests.support.content import WRONG_INDEX
@@ -20,20 +20,20 @@ READ_PATHS = [
 ]
 
 
-async def count_queries(engine, request):
+async def count_queries(request):
     statements = []
 
     def record_statement(connection, cursor, statement, *details):
         statements.append(statement)
 
-    event.listen(engine.sync_engine, "before_cursor_execute", record_statement)
+    event.listen(Engine, "before_cursor_execute", record_statement)
     await request
-    event.remove(engine.sync_engine, "before_cursor_execute", record_statement)
+    event.remove(Engine, "before_cursor_execute", record_statement)
     return len(statements)
 
 
 @pytest.mark.parametrize("path", READ_PATHS)
-async def test_query_count_does_not_grow_with_the_rows(subscriber, content, engine, clock, path):
+async def test_query_count_does_not_grow_with_the_rows(subscriber, content, clock, path):
     query_counts = []
     for days in (range(1), range(1, 12)):
         for day in days:
@@ -42,13 +42,13 @@ async def test_query_count_does_not_grow_with_the_rows(subscriber, content, engi
             await subscriber.answer_all(question_ids[:4], WRONG_INDEX)
             await subscriber.answer(daily_id, WRONG_INDEX, mode="daily")
             clock.advance(days=1)
-        query_counts.append(await count_queries(engine, subscriber.get_json(path)))
+        query_counts.append(await count_queries(subscriber.get_json(path)))
 
     assert query_counts[0] == query_counts[1]
 
 
-async def test_upload_takes_two_queries_for_any_batch_size(subscriber, content, engine):
+async def test_upload_takes_two_queries_for_any_batch_size(subscriber, content):
     question_ids = await content.add_questions(200)
     await subscriber.get_json("/chapters")
 
-    assert await count_queries(engine, subscriber.answer_all(question_ids, WRONG_INDEX)) == 2
+    assert await count_queries(subscriber.answer_all(question_ids, WRONG_INDEX)) == 2

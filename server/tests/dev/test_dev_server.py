@@ -16,7 +16,7 @@ from tests.support.sign_in import EMAIL, build_learner_client
 async def dev_app(app, config, clock):
     dev_app = create_dev_app(config, clock)
     yield dev_app
-    await dev_app.state.context.engine.dispose()
+    await dev_app.state.context.close_connections()
 
 
 async def sign_in_as(dev_app, login):
