@@ -6,10 +6,9 @@ import { AppText } from '@/components/ui/AppText';
 import { CountBadge } from '@/components/ui/CountBadge';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { useReviewSummary } from '@/hooks/useReview';
+import { useReviewCount } from '@/hooks/useReview';
 import { useTranslation } from '@/lib/i18n';
 import { useTheme } from '@/lib/theme';
-import { useReviewDeletionStore } from '@/store/reviewDeletion';
 
 import type { TabParamList } from './types';
 
@@ -24,10 +23,7 @@ const MIN_BOTTOM_PADDING = 6;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { tw } = useTheme();
-  const deletedId = useReviewDeletionStore((deletion) => deletion.stagedQuestionId);
-  const reviewCount = useReviewSummary().filter(
-    ({ questionId }) => questionId !== deletedId,
-  ).length;
+  const reviewCount = useReviewCount();
 
   function selectTab({ key, name }: (typeof state.routes)[number]): void {
     const event = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });

@@ -8,8 +8,10 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
+import { applyToResults } from '@/domain/pendingResults';
 import { usePracticeEntries } from '@/hooks/useDaily';
 import { useHasAccess } from '@/hooks/useEntitlement';
+import { usePendingResults } from '@/hooks/usePendingResults';
 import { useReviewCount } from '@/hooks/useReview';
 import { useTranslation, type Translate } from '@/lib/i18n';
 import { useTheme } from '@/lib/theme';
@@ -30,7 +32,7 @@ export function Shortcuts(): ReactElement {
   const hasAccess = useHasAccess();
   const isSideBySide = useTextSpace() !== 'minimal';
   const reviewCount = useReviewCount();
-  const { data: entries = [] } = usePracticeEntries();
+  const entries = usePendingResults(usePracticeEntries().data, applyToResults) ?? [];
   return (
     <View style={tw.style('gap-2.5', { 'flex-row': isSideBySide })}>
       <Shortcut

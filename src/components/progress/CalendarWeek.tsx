@@ -24,6 +24,8 @@ export function CalendarWeek({ days }: { days: CalendarDay[] }): ReactElement {
       {days.map((day, index) => (
         <View
           key={index}
+          // Android loses the radii of a flattened view that gains a background.
+          collapsable={false}
           style={tw.style('h-8.5 flex-1 items-center justify-center', {
             'bg-primarySubtle': day.isInStreak,
             'rounded-l-full': !days[index - 1]?.isInStreak,

@@ -24,7 +24,7 @@ export function ReviewGroupHeader({
   const actionLabel = t(chapter ? 'review.solveChapter' : 'review.solveDaily');
   return (
     <View style={tw`flex-row items-center gap-3 pb-1.5 pt-3`}>
-      <View style={tw`flex-1 flex-row flex-wrap items-baseline gap-x-2`}>
+      <View style={tw`flex-1 flex-row flex-wrap items-baseline gap-x-2 py-1.5`}>
         <AppText role="heading" variant="headline">
           {title}
         </AppText>

@@ -1,5 +1,5 @@
 import type { UseMutationResult } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 
 import { useTheme } from '@/lib/theme';
@@ -9,10 +9,18 @@ export function useRefreshControl(
   refresh: UseMutationResult<void, Error, void>,
 ): ReactElement<RefreshControlProps> {
   const { colors } = useTheme();
+  // `refresh.isPending` changes a tick late, by when RefreshControl has retracted its spinner.
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  function startRefresh(): void {
+    setIsRefreshing(true);
+    refresh.mutate(undefined, { onSettled: () => setIsRefreshing(false) });
+  }
+
   return (
     <RefreshControl
-      refreshing={refresh.isPending}
-      onRefresh={() => refresh.mutate()}
+      refreshing={isRefreshing}
+      onRefresh={startRefresh}
       tintColor={colors.primary}
       colors={[colors.primary]}
       progressBackgroundColor={colors.surface}
