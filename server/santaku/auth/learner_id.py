@@ -5,18 +5,13 @@ from contextlib import asynccontextmanager
 from typing import Annotated
 
 from fastapi import Depends, Request
-from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
-from santaku.auth.learner import authenticate_learner
+from santaku.auth.learner import Credentials, LearnerAuthenticator
 
 
-async def get_learner_id(
-    request: Request,
-    credentials: Annotated[
-        HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
-    ],
-) -> uuid.UUID:
-    async with asynccontextmanager(authenticate_learner)(request, credentials) as learner:
+async def get_learner_id(request: Request, credentials: Credentials) -> uuid.UUID:
+    authenticate = asynccontextmanager(LearnerAuthenticator(autocommit=True))
+    async with authenticate(request, credentials) as learner:
         return learner.id
 
 
