@@ -4,7 +4,7 @@ import { IN_MEMORY_BASE_URL, InMemoryApi } from '../../dev/api/InMemoryApi';
 import { HttpError } from '../../dev/api/state';
 import { configureApi } from './client';
 import { getChapter, listChapters } from './generated';
-import { dailyQuestionQuery } from './queries';
+import { fetchDailyQuestion } from './queries';
 
 let api;
 
@@ -69,5 +69,5 @@ test('a 403 keeps the session', async () => {
 test('the daily question is null when none was ever scheduled', async () => {
   api.dailyQuestions = [];
 
-  await expect(dailyQuestionQuery.queryFn()).resolves.toBeNull();
+  await expect(fetchDailyQuestion()).resolves.toBeNull();
 });

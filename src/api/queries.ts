@@ -10,6 +10,7 @@ import {
   listChapters,
   listPracticeEntries,
   listReviewItems,
+  type DailyQuestion,
 } from './generated';
 
 /** Prefix of every query whose response changes when the learner answers a question. */
@@ -52,13 +53,15 @@ export const createChapterQuestionsQuery = (id: string) =>
     staleTime: 0,
   });
 
+export async function fetchDailyQuestion(): Promise<DailyQuestion | null> {
+  const { data } = await getDailyQuestion();
+  // The generated client replaces a null body with an empty object.
+  return data?.question ? data : null;
+}
+
 export const dailyQuestionQuery = queryOptions({
   queryKey: queryKeys.dailyQuestion,
-  queryFn: async () => {
-    const { data } = await getDailyQuestion();
-    // The generated client replaces a null body with an empty object.
-    return data?.question ? data : null;
-  },
+  queryFn: fetchDailyQuestion,
 });
 
 export const practiceEntriesQuery = queryOptions({
