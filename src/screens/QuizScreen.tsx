@@ -57,7 +57,6 @@ function Quiz({ session }: { session: QuizSession }): ReactElement {
           header={header}
           question={question}
           chapterTitle={isDrill(origin) ? undefined : chapterTitle}
-          isPaused={quitConfirmation.isOpen}
           onAnswer={(choiceAnswer) => submitAnswer(run.index, choiceAnswer)}
         />
       )}

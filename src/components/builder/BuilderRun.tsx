@@ -53,7 +53,6 @@ export function BuilderRun({ questions, onRetry }: BuilderRunProps): ReactElemen
         }
         question={getCurrentItem(run)}
         answer={run.answers[index]}
-        isPaused={quitConfirmation.isOpen}
         onAnswer={(answer) => dispatch({ type: 'answer', index, answer })}
         onNext={() => dispatch({ type: 'next', index })}
       />

@@ -25,7 +25,6 @@ interface SentenceTaskProps {
   header: ReactNode;
   question: Question;
   answer?: BuilderAnswer;
-  isPaused: boolean;
   onAnswer: (answer: BuilderAnswer) => void;
   onNext: () => void;
 }
@@ -35,12 +34,11 @@ export function SentenceTask({
   header,
   question,
   answer,
-  isPaused,
   onAnswer,
   onNext,
 }: SentenceTaskProps): ReactElement {
   const { tw } = useTheme();
-  const stopwatch = useStopwatch(isPaused);
+  const stopwatch = useStopwatch();
   const [tiles] = useState(() => createShuffledTiles(question.fullSentence));
   const [placedTiles, setPlacedTiles] = useState<Tile[]>([]);
   const [bankHeight, setBankHeight] = useState(0);

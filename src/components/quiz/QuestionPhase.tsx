@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import type { Question } from '@/api/generated';
@@ -24,7 +24,6 @@ interface QuestionPhaseProps {
   header: ReactNode;
   question: Question;
   chapterTitle?: string;
-  isPaused: boolean;
   onAnswer: (answer: ChoiceAnswer) => void;
 }
 
@@ -32,16 +31,16 @@ export function QuestionPhase({
   header,
   question,
   chapterTitle,
-  isPaused,
   onAnswer,
 }: QuestionPhaseProps): ReactElement {
   const { tw } = useTheme();
   const { showTranslation, timerSeconds } = useSettings();
-  const stopwatch = useStopwatch(isPaused);
+  const stopwatch = useStopwatch();
   const isLocked = useInputLock(CHOICE_LOCK_MS);
   const isLargeText = useIsLargeText();
   const isCompact = useWindowDimensions().height < COMPACT_HEIGHT || isLargeText;
-  const limitMs = timerSeconds === null ? null : timerSeconds * 1000;
+  // Settings that load later must not time out a question that is already being read.
+  const [limitMs] = useState(timerSeconds === null ? null : timerSeconds * 1000);
 
   function submitChoice(chosenIndex: number | null): void {
     onAnswer(createChoiceAnswer(question, chosenIndex, stopwatch.getElapsedMs(), limitMs));

@@ -2,6 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { AppState, type AppStateStatus } from 'react-native';
 
+import { useIsSheetOpen } from '@/components/ui/SheetProvider';
+
 export interface Stopwatch {
   isRunning: boolean;
   getElapsedMs: () => number;
@@ -12,13 +14,14 @@ function isInBackground(appState: AppStateStatus): boolean {
 }
 
 /**
- * Measures the time since mount on the monotonic clock. It stops while `isPaused`, while the app
- * is in the background and while another screen covers this one.
+ * Measures the time since mount on the monotonic clock. It stops while the app is in the
+ * background and while a sheet or another screen covers this one.
  */
-export function useStopwatch(isPaused: boolean): Stopwatch {
+export function useStopwatch(): Stopwatch {
+  const isSheetOpen = useIsSheetOpen();
   const isFocused = useIsFocused();
   const [appState, setAppState] = useState(() => AppState.currentState);
-  const isRunning = !isPaused && isFocused && !isInBackground(appState);
+  const isRunning = !isSheetOpen && isFocused && !isInBackground(appState);
   const accumulatedMs = useRef(0);
   const resumedAt = useRef<number | null>(null);
 

@@ -14,6 +14,7 @@ import { useTheme } from '@/lib/theme';
 type RegisterSheet = () => () => void;
 
 const RegisterSheetContext = createContext<RegisterSheet | null>(null);
+const IsSheetOpenContext = createContext(false);
 
 /** Hosts the sheets, and hides `children` from screen readers while one is open. */
 export function SheetProvider({ children }: { children: ReactNode }): ReactElement {
@@ -28,7 +29,7 @@ export function SheetProvider({ children }: { children: ReactNode }): ReactEleme
     <RegisterSheetContext value={registerSheet}>
       <BottomSheetModalProvider>
         <View aria-hidden={openSheetCount > 0} collapsable={false} style={tw`flex-1`}>
-          {children}
+          <IsSheetOpenContext value={openSheetCount > 0}>{children}</IsSheetOpenContext>
         </View>
       </BottomSheetModalProvider>
     </RegisterSheetContext>
@@ -40,4 +41,8 @@ export function useRegisterSheet(): RegisterSheet {
   const registerSheet = useContext(RegisterSheetContext);
   if (!registerSheet) throw new Error('Sheet must be rendered inside SheetProvider');
   return registerSheet;
+}
+
+export function useIsSheetOpen(): boolean {
+  return useContext(IsSheetOpenContext);
 }
