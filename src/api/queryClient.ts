@@ -40,6 +40,11 @@ export async function refetchQueries(queryClient: QueryClient, queryKey: QueryKe
 
 /** Refetches every response that contains a lock or depends on one. */
 export async function refreshLockedContent(queryClient: QueryClient): Promise<void> {
+  // A closed screen would otherwise reopen with its earlier 403.
+  queryClient.removeQueries({
+    type: 'inactive',
+    predicate: ({ state }) => isForbidden(state.error),
+  });
   await Promise.all([
     refetchQueries(queryClient, queryKeys.study),
     queryClient.invalidateQueries({ queryKey: queryKeys.questions }),
