@@ -18,7 +18,8 @@ import type { RootScreenProps } from '@/navigation/types';
 
 export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>): ReactElement {
   const { t } = useTranslation();
-  const { data: entitlement, isPending: isEntitlementPending } = useEntitlement();
+  const entitlementQuery = useEntitlement();
+  const { data: entitlement } = entitlementQuery;
   const offerQuery = useOffer();
   const checkout = useCheckout(navigation.goBack);
   const openStoreSubscriptions = useOpenStoreSubscriptions();
@@ -48,7 +49,7 @@ export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>): React
   const problemNotice = checkout.problem && <PurchaseProblemNotice problem={checkout.problem} />;
 
   // Trial eligibility depends on the entitlement as well as on the store.
-  if (offerQuery.isPending || isEntitlementPending) {
+  if (offerQuery.isPending || entitlementQuery.isPending) {
     return (
       <PaywallLayout hero={hero} card={<PriceCardSkeleton />}>
         {problemNotice}
@@ -56,7 +57,7 @@ export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>): React
       </PaywallLayout>
     );
   }
-  if (offerQuery.isError) {
+  if (offerQuery.isError || !entitlement) {
     return (
       <PaywallLayout hero={hero} card={<StoreUnavailableCard />}>
         {problemNotice}
@@ -66,7 +67,7 @@ export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>): React
           icon="refresh"
           label={t('common.retry')}
           isPending={offerQuery.isFetching}
-          onPress={offerQuery.refetch}
+          onPress={() => [offerQuery, entitlementQuery].forEach((query) => query.refetch())}
         />
       </PaywallLayout>
     );
