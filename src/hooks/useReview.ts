@@ -4,6 +4,7 @@ import { useCallback, useMemo } from 'react';
 import type { ReviewItem, ReviewSummaryItem } from '@/api/generated';
 import { reviewItemsQuery, reviewSummaryQuery } from '@/api/queries';
 import { applyToReviewItems, applyToReviewSummary, type ReviewReason } from '@/domain/outbox';
+import { useReviewDeletionStore } from '@/store/reviewDeletion';
 
 import { usePendingEntries } from './useOutbox';
 
@@ -24,8 +25,10 @@ export function useReviewSummary(): ReviewSummaryItem[] {
   return useMemo(() => applyToReviewSummary(summary ?? [], entries), [summary, entries]);
 }
 
+/** Excludes a deleted item that Undo can still restore. */
 export function useReviewCount(): number {
-  return useReviewSummary().length;
+  const deletedId = useReviewDeletionStore((state) => state.stagedQuestionId);
+  return useReviewSummary().filter(({ questionId }) => questionId !== deletedId).length;
 }
 
 /** Null when the question is not stored. */
