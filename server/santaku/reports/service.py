@@ -2,6 +2,7 @@ from datetime import timedelta
 
 from sqlalchemy import func, insert, select
 
+from santaku.accounts.service import lock_user
 from santaku.auth.learner import Learner
 from santaku.content.access import find_released_question, require_question
 from santaku.errors import RateLimitedError
@@ -13,6 +14,7 @@ MAX_REPORTS_PER_DAY = 20
 
 async def store_report(learner: Learner, question_id: str, report: ProblemReport) -> None:
     require_question(find_released_question(learner, question_id), question_id)
+    await lock_user(learner.connection, learner.id)
     recent_reports = select(func.count()).where(
         QuestionReport.user_id == learner.id,
         QuestionReport.created_at > learner.now - timedelta(days=1),

@@ -7,7 +7,7 @@ from typing import Any
 from pydantic_core import to_json
 from sqlalchemy import Row, and_, bindparam, func, select, text
 
-from santaku.accounts.models import User
+from santaku.accounts.service import lock_user
 from santaku.attempts.models import AttemptRecord
 from santaku.auth.learner import Learner
 from santaku.progress.models import QuestionProgress
@@ -78,7 +78,5 @@ async def refresh_due_dates(learner: Learner) -> None:
     # Replaying thousands of attempts would block the event loop.
     schedule = await asyncio.to_thread(build_schedule, histories)
     # An upload locks the user before the items. The same order here prevents a deadlock.
-    await connection.execute(
-        select(User.id).where(User.id == learner.id).with_for_update(key_share=True)
-    )
+    await lock_user(connection, learner.id)
     await connection.execute(UPDATE_DUE_DATES, {"owner_id": learner.id, "schedule": schedule})

@@ -1,6 +1,7 @@
 from sqlalchemy import bindparam, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 
+from santaku.accounts.service import lock_user
 from santaku.auth.learner import Learner
 from santaku.content.access import (
     check_question_access,
@@ -61,6 +62,7 @@ async def list_items(learner: Learner) -> list[ReviewItem]:
 async def add_item(learner: Learner, question_id: str, reason: ReviewReason) -> None:
     """Keep a single item per question. "wrong" replaces "lucky", never the reverse."""
     require_question(find_released_question(learner, question_id), question_id)
+    await lock_user(learner.connection, learner.id)
     statement = insert(ReviewItemRecord).values(
         user_id=learner.id, question_id=question_id, reason=reason, added_at=learner.now
     )

@@ -1,13 +1,17 @@
+import asyncio
+
 import pytest
 from sqlalchemy import Text, cast, func, literal_column, select
 
 from dev.fakes import FREE_EMAIL
+from santaku.accounts.service import delete_user
 from santaku.models import metadata
 from santaku.notifications.delivery import send_due_notifications
 from tests.support.clock import TODAY
 from tests.support.commands import run_command
 from tests.support.content import WRONG_INDEX
 from tests.support.learners import sign_in
+from tests.support.locks import wait_until_blocked
 from tests.support.providers import post_id_token
 from tests.support.sign_in import EMAIL, build_learner_client
 
@@ -86,3 +90,33 @@ async def test_command_deletes_an_account_only_after_confirmation(
     await run_command(database_url, "delete-account", EMAIL, input=answer)
 
     assert (await learner.get("/settings")).status_code == expected_status
+
+
+@pytest.mark.parametrize(
+    ("method", "path", "body"),
+    [
+        ("PUT", "/review/a", {"reason": "lucky"}),
+        ("POST", "/questions/a/reports", {"category": "other"}),
+        ("PUT", "/settings", {"timerSeconds": 5}),
+        ("PUT", "/device-token", {"token": "phone", "platform": "ios"}),
+    ],
+)
+async def test_write_concurrent_with_deletion_gets_401(
+    learner, content, engine, method, path, body
+):
+    await content.add_question(id="a")
+    async with engine.begin() as connection:
+        await delete_user(connection, learner.user_id)
+        request = asyncio.create_task(learner.request(method, path, json=body))
+        await wait_until_blocked(engine, request)
+    assert (await request).status_code == 401
+
+
+async def test_upload_concurrent_with_deletion_stores_nothing(learner, content, engine):
+    question_id = await content.add_question()
+    async with engine.begin() as connection:
+        await delete_user(connection, learner.user_id)
+        upload = asyncio.create_task(learner.answer(question_id, WRONG_INDEX))
+        await wait_until_blocked(engine, upload)
+    assert await upload != "stored"
+    assert await find_tables_containing(engine, learner.user_id) == set()

@@ -1,3 +1,5 @@
+import asyncio
+
 from sqlalchemy import select
 
 from santaku.reports.models import QuestionReport
@@ -31,3 +33,11 @@ async def test_reports_are_limited_per_day(learner, content, clock):
     assert (await send_report(learner, question_id)).status_code == 429
     clock.advance(days=1)
     assert (await send_report(learner, question_id)).status_code == 204
+
+
+async def test_concurrent_reports_do_not_exceed_the_limit(learner, content):
+    question_id = await content.add_question()
+    responses = await asyncio.gather(
+        *(send_report(learner, question_id) for _ in range(MAX_REPORTS_PER_DAY * 2))
+    )
+    assert sum(response.is_success for response in responses) == MAX_REPORTS_PER_DAY
