@@ -2,12 +2,13 @@
 
 from datetime import timedelta
 
-from sqlalchemy import delete
+from sqlalchemy import ColumnElement, Delete, delete, select, tuple_
 
 from santaku.admin.models import EditorSession, PendingImport
 from santaku.auth.models import AuthSession, EmailCode, RateCounter
 from santaku.clock import get_jst_date
 from santaku.context import AppContext
+from santaku.database import Base
 from santaku.notifications.models import NotificationRecord
 
 EXPIRING_COLUMNS = (
@@ -21,12 +22,19 @@ EXPIRING_COLUMNS = (
 NOTIFICATION_RECORD_RETENTION = timedelta(days=3)
 
 
+def build_deletion(model: type[Base], condition: ColumnElement[bool]) -> Delete:
+    """Skip locked rows: a sign-in locks its counters in another order, which could deadlock."""
+    key_columns = model.__table__.primary_key
+    unlocked_keys = select(*key_columns).where(condition).with_for_update(skip_locked=True)
+    return delete(model).where(tuple_(*key_columns).in_(unlocked_keys))
+
+
 async def purge_expired_rows(context: AppContext) -> None:
     now = context.integrations.clock()
     oldest_date = get_jst_date(now - NOTIFICATION_RECORD_RETENTION)
     statements = [
-        *(delete(column.class_).where(column <= now) for column in EXPIRING_COLUMNS),
-        delete(NotificationRecord).where(NotificationRecord.local_date < oldest_date),
+        *(build_deletion(column.class_, column <= now) for column in EXPIRING_COLUMNS),
+        build_deletion(NotificationRecord, NotificationRecord.local_date < oldest_date),
     ]
     for statement in statements:
         async with context.engine.begin() as connection:
