@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from http import HTTPStatus
 
-from sqlalchemy import func, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from santaku.admin.paging import ResultPage, TableRow, fetch_page
@@ -45,17 +45,19 @@ async def count_unused_questions(connection: AsyncConnection) -> int:
     return (await connection.execute(select(func.count()).where(IS_UNUSED))).scalar_one()
 
 
+def match_candidates(day: date, today: date) -> ColumnElement[bool]:
+    publish_date = QuestionRecord.publish_date
+    return IS_SCHEDULABLE & (
+        publish_date.is_(None) | (publish_date > today) & (publish_date != day)
+    )
+
+
 async def list_candidates(
     connection: AsyncConnection, day: date, today: date, keyword: str, page_number: int
 ) -> ResultPage:
     """Return the questions that can take `day`: unscheduled ones first, then the latest dates."""
     statement = (
-        SELECT_QUESTIONS.where(
-            IS_SCHEDULABLE,
-            QuestionRecord.publish_date.is_(None) | (QuestionRecord.publish_date > today),
-            QuestionRecord.publish_date.is_distinct_from(day),
-            *match_words(keyword),
-        )
+        SELECT_QUESTIONS.where(match_candidates(day, today), *match_words(keyword))
         .order_by(None)
         .order_by(
             QuestionRecord.publish_date.desc().nulls_first(),
@@ -80,6 +82,9 @@ async def assign_day(
         raise ScheduleConflictError(f"The question of {day} is not {replaced_id!r}.")
     dates: dict[str, date | None] = {replaced_id: None} if replaced_id else {}
     if question_id:
+        is_candidate = select(match_candidates(day, get_jst_date(now)))
+        if not await connection.scalar(is_candidate.where(QuestionRecord.id == question_id)):
+            raise ScheduleConflictError(f"Question {question_id!r} can no longer take {day}.")
         dates[question_id] = day
     await set_publish_dates(connection, dates, now)
 

@@ -1,7 +1,9 @@
 import asyncio
 from datetime import date, timedelta
 
+import pytest
 from sqlalchemy import select
+from sqlalchemy.exc import IntegrityError
 
 from santaku.content.models import QuestionRecord
 from tests.support.clock import TODAY
@@ -122,3 +124,26 @@ async def test_fill_skips_draft_archived_and_shown_questions(editor, content, en
     await (await editor.open("/schedule")).submit("Fill the empty days")
 
     assert await load_schedule(engine) == {TODAY: question_id}
+
+
+async def test_question_archived_meanwhile_does_not_empty_the_day(editor, content, engine):
+    scheduled_id = await content.add_daily_question(TODAY)
+    question_id = await content.add_daily_question(None)
+    page = await editor.open(f"/schedule/{TODAY}")
+    await content.update_question(question_id, status="archived")
+    assert (await choose_question(page, question_id)).status == 409
+    assert await load_schedule(engine) == {TODAY: scheduled_id}
+
+
+async def test_question_whose_date_began_meanwhile_is_not_moved(editor, content, engine, clock):
+    question_id = await content.add_daily_question(TOMORROW)
+    page = await editor.open(f"/schedule/{TOMORROW + timedelta(days=1)}")
+    clock.advance(days=1)
+    assert (await choose_question(page, question_id, "Move here")).status == 409
+    assert await load_schedule(engine) == {TOMORROW: question_id}
+
+
+async def test_database_refuses_a_second_question_on_a_date(content):
+    await content.add_daily_question(TODAY)
+    with pytest.raises(IntegrityError):
+        await content.add_daily_question(TODAY)
