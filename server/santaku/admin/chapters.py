@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from itertools import accumulate
 from typing import Annotated, Literal
 
 from pydantic import TypeAdapter, ValidationError
@@ -99,11 +100,20 @@ async def move_question(connection: AsyncConnection, question_id: str, direction
     if question.section_id is None or question.status == "archived":
         raise NotFoundError(f"Question {question_id!r} has no position in a section.")
     statement = SELECT_QUESTIONS.where(QuestionRecord.section_id == question.section_id, IS_ACTIVE)
-    siblings = (await connection.execute(statement)).all()
-    neighbour_index = siblings.index(question) + (-1 if direction == "up" else 1)
-    if 0 <= neighbour_index < len(siblings):
-        neighbour = siblings[neighbour_index]
-        orders = {question.id: neighbour.order, neighbour.id: question.order}
+    siblings = list(await connection.execute(statement))
+    index = siblings.index(question)
+    new_index = index + (-1 if direction == "up" else 1)
+    if 0 <= new_index < len(siblings):
+        # A seeded question can have the same order as one that an editor added.
+        distinct_orders = accumulate(
+            [row.order for row in siblings], lambda previous, order: max(order, previous + 1)
+        )
+        siblings.insert(new_index, siblings.pop(index))
+        orders = {
+            row.id: order
+            for row, order in zip(siblings, distinct_orders, strict=True)
+            if row.order != order
+        }
         await connection.execute(
             update(QuestionRecord)
             .where(QuestionRecord.id.in_(orders))

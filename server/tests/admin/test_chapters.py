@@ -71,3 +71,10 @@ async def test_move_is_no_conflict_for_an_open_form(page, editor, question_ids):
     await page.submit(f"Move {question_ids[0]} down")
 
     assert "Saved." in (await form.submit("Save", {"grammar_point": "習慣"})).text
+
+
+async def test_question_moves_past_one_with_the_same_order(page, content, question_ids, learner):
+    first, second, third = question_ids
+    await content.update_question(third, order=2)
+    await page.submit(f"Move {third} up")
+    assert await list_served_ids(learner) == [first, third, second]
