@@ -93,20 +93,35 @@ def list_failure_counters(context: AppContext, target: CodeTarget) -> list[Count
 
 
 async def count_code_request(context: AppContext, target: CodeTarget) -> None:
-    """Apply the request limits without sending a code."""
     async with context.engine.begin() as connection:
         for counter in list_request_counters(context, target):
             await counter.increment(connection, context.integrations.clock())
 
 
+def generate_code() -> str:
+    return f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}}"
+
+
+async def send_code(context: AppContext, email: str, code: str, locale: Locale) -> None:
+    await context.integrations.mail_sender.send_message(
+        build_code_message(email, code, CODE_LIFETIME, locale)
+    )
+
+
+async def create_code(context: AppContext, target: CodeTarget) -> str:
+    """Store and return a code that replaces the previous one, for the caller to send."""
+    await count_code_request(context, target)
+    code = generate_code()
+    await store_code(context, target, code)
+    return code
+
+
 async def request_code(context: AppContext, target: CodeTarget, locale: Locale) -> None:
     """Send a code that replaces the previous one. A mail outage changes and counts nothing."""
     await count_code_request(context, target)
-    code = f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}}"
+    code = generate_code()
     try:
-        await context.integrations.mail_sender.send_message(
-            build_code_message(target.email, code, CODE_LIFETIME, locale)
-        )
+        await send_code(context, target.email, code, locale)
     except MailUnavailableError:
         async with context.engine.begin() as connection:
             for counter in list_request_counters(context, target):

@@ -1,7 +1,10 @@
+from unittest.mock import AsyncMock
+
 import pytest
 
 from santaku.admin.editors import SESSION_LIFETIME, remove_editor
 from santaku.admin.page import TOKEN_COOKIE
+from santaku.auth.addresses import InvalidEmailError
 from santaku.auth.mail import MailUnavailableError
 from tests.support.console import EDITOR_EMAIL, Browser, register_editor
 
@@ -65,13 +68,29 @@ async def test_code_still_works_after_a_resend_that_came_too_soon(visitor, mail_
     assert page.path == "/admin/"
 
 
-async def test_mail_outage_shows_an_error(visitor, mail_sender, monkeypatch):
-    async def fail_to_send(message):
-        raise MailUnavailableError
+@pytest.mark.parametrize("error_class", [MailUnavailableError, InvalidEmailError])
+async def test_mail_failure_does_not_reveal_an_editors_address(
+    visitor, mail_sender, monkeypatch, error_class
+):
+    monkeypatch.setattr(mail_sender, "send_message", AsyncMock(side_effect=error_class))
+    known = await visitor.request_code(EDITOR_EMAIL)
+    unknown = await visitor.request_code("nobody@example.com")
+    assert unknown.text.replace("nobody@", "editor@") == known.text
 
-    monkeypatch.setattr(mail_sender, "send_message", fail_to_send)
 
-    assert "could not be sent" in (await visitor.request_code(EDITOR_EMAIL)).get_error("email")
+async def test_response_does_not_wait_for_the_mail_server(app, mail_sender):
+    message_counts = []
+
+    async def record_responses(scope, receive, send):
+        async def record_message(message):
+            if scope["method"] == "POST" and message["type"] == "http.response.body":
+                message_counts.append(len(mail_sender.messages))
+            await send(message)
+
+        await app(scope, receive, record_message)
+
+    await Browser(record_responses).request_code(EDITOR_EMAIL)
+    assert (message_counts[-1], len(mail_sender.messages)) == (0, 1)
 
 
 async def test_learner_code_does_not_sign_in_an_editor(visitor, client, mail_sender):

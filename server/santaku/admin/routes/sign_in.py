@@ -1,7 +1,8 @@
+from contextlib import suppress
 from http import HTTPStatus
 from typing import Annotated
 
-from fastapi import APIRouter, Form, Query, Response
+from fastapi import APIRouter, BackgroundTasks, Form, Query, Response
 from pydantic import AfterValidator
 
 from santaku.admin.editors import create_editor_session, delete_editor_session, find_editor_id
@@ -10,8 +11,8 @@ from santaku.auth.addresses import InvalidEmailError
 from santaku.auth.email_codes import (
     CodeTarget,
     InvalidCodeError,
-    count_code_request,
-    request_code,
+    create_code,
+    send_code,
     verify_code,
 )
 from santaku.auth.mail import MailUnavailableError
@@ -52,26 +53,30 @@ async def show_sign_in(
     return render_sign_in(page, destination)
 
 
+async def send_code_ignoring_failure(page: Page, email: str, code: str) -> None:
+    with suppress(InvalidEmailError, MailUnavailableError):
+        await send_code(page.context, email, code, page.locale)
+
+
 @router.post("/sign-in")
-async def send_code(
+async def request_editor_code(
     page: PublicPage,
+    background_tasks: BackgroundTasks,
     email: Annotated[EmailAddress, Form()] = "",
     destination: DestinationField = "/",
 ) -> Response:
-    """Show the same page whether or not `email` is an editor's."""
+    """Send after responding, so that neither text nor timing reveals who is an editor."""
     try:
         target = CodeTarget.from_request(page.request, email, "editor")
-        async with page.context.engine.connect() as connection:
-            editor_id = await find_editor_id(connection, target.email)
-        if editor_id is None:
-            await count_code_request(page.context, target)
-        else:
-            await request_code(page.context, target, page.locale)
+        code = await create_code(page.context, target)
     except RateLimitedError as error:
         # The previous code may still be valid.
         return render_sign_in(page, destination, email, is_code_sent=True, error=error)
-    except (InvalidEmailError, MailUnavailableError) as error:
+    except InvalidEmailError as error:
         return render_sign_in(page, destination, email, error=error)
+    async with page.context.engine.connect() as connection:
+        if await find_editor_id(connection, target.email) is not None:
+            background_tasks.add_task(send_code_ignoring_failure, page, target.email, code)
     return render_sign_in(page, destination, target.email, is_code_sent=True)
 
 
