@@ -3,7 +3,6 @@
 import asyncio
 from collections.abc import Mapping
 from dataclasses import dataclass
-from json import JSONDecodeError
 from typing import Protocol
 
 import jwt
@@ -49,13 +48,25 @@ class IdentityVerifier(Protocol):
         """Raise InvalidIdentityTokenError or ProviderUnavailableError."""
 
 
+class JwksClient(jwt.PyJWKClient):
+    def fetch_data(self) -> object:
+        """PyJWT raises the same error type for an unusable response and for an unknown key id."""
+        try:
+            return super().fetch_data()
+        except (jwt.PyJWTError, OSError, ValueError) as error:
+            logger.error("jwks_unavailable", url=self.uri, error_type=type(error).__name__)
+            raise ProviderUnavailableError(
+                "The provider's public keys are unavailable. Retry later."
+            ) from error
+
+
 class JwksIdentityVerifier:
     def __init__(
         self, audiences: Mapping[Provider, list[str]], jwks_urls: Mapping[Provider, str] = JWKS_URLS
     ) -> None:
         self._audiences = audiences
         self._clients = {
-            provider: jwt.PyJWKClient(url, timeout=JWKS_TIMEOUT_SECONDS)
+            provider: JwksClient(url, timeout=JWKS_TIMEOUT_SECONDS)
             for provider, url in jwks_urls.items()
         }
 
@@ -67,16 +78,6 @@ class JwksIdentityVerifier:
         try:
             # PyJWKClient blocks while it fetches keys.
             claims = await asyncio.to_thread(self.decode_token, provider, id_token)
-        except (
-            jwt.PyJWKClientConnectionError,
-            jwt.PyJWKSetError,
-            JSONDecodeError,
-            OSError,
-        ) as error:
-            logger.error("jwks_unavailable", provider=provider, error_type=type(error).__name__)
-            raise ProviderUnavailableError(
-                f"The public keys of {provider} are unavailable. Retry later."
-            ) from error
         except jwt.PyJWTError as error:
             raise InvalidIdentityTokenError(
                 f"idToken: verification failed with {type(error).__name__}"

@@ -83,7 +83,7 @@ async def test_outage_gives_503_and_the_next_request_succeeds(client, jwks_serve
     assert (await post_id_token(client, "google", id_token)).is_success
 
 
-@pytest.mark.parametrize("failure", [(500, {}), (200, {"keys": []})])
+@pytest.mark.parametrize("failure", [(500, {}), (200, {"keys": []}), (200, "maintenance")])
 async def test_unusable_key_set_gives_503(client, jwks_server, failure):
     jwks_server.failure = failure
 
