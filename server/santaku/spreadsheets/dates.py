@@ -27,7 +27,8 @@ def find_date(cell: Cell) -> date | None:
     """Return the date that `cell` states, or None if it states none or an impossible one."""
     if isinstance(cell, date):
         return cell
-    text = unicodedata.normalize("NFKC", cell)
+    # DATE_PATTERN takes quadratic time on a run of spaces, and matching holds the GIL.
+    text = " ".join(unicodedata.normalize("NFKC", cell).split())
     try:
         if match := DATE_PATTERN.fullmatch(text):
             year = int(match["year"] or REIWA_YEAR_OFFSET + int(match["reiwa_year"]))
