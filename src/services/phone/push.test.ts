@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
@@ -7,7 +8,7 @@ jest.mock('expo-notifications', () => ({
   AndroidImportance: { DEFAULT: 5 },
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
-  getPermissionsAsync: jest.fn(async () => ({ status: 'denied' })),
+  getPermissionsAsync: jest.fn(async () => ({ status: 'denied', canAskAgain: false })),
   requestPermissionsAsync: jest.fn(async () => ({ status: 'granted' })),
   getDevicePushTokenAsync: jest.fn(async () => ({ data: 'native-token' })),
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
@@ -18,6 +19,8 @@ jest.mock('expo-notifications', () => ({
 const createResponse = (data) => ({ notification: { request: { content: { data } } } });
 const emitResponse = (data) =>
   Notifications.addNotificationResponseReceivedListener.mock.calls[0][0](createResponse(data));
+
+beforeEach(() => AsyncStorage.clear());
 
 test('register returns the native token and the platform', async () => {
   await expect(createPushService().register()).resolves.toEqual({
@@ -30,6 +33,19 @@ test('reading the permission shows no prompt', async () => {
   await expect(createPushService().permissionStatus()).resolves.toBe('denied');
 
   expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test('the denial that Android 13 reports before any prompt is undetermined', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValueOnce({ status: 'denied', canAskAgain: true });
+
+  await expect(createPushService().permissionStatus()).resolves.toBe('undetermined');
+});
+
+test('a denial after a prompt is a denial, even if the system can prompt again', async () => {
+  await createPushService().requestPermission();
+  Notifications.getPermissionsAsync.mockResolvedValueOnce({ status: 'denied', canAskAgain: true });
+
+  await expect(createPushService().permissionStatus()).resolves.toBe('denied');
 });
 
 test('a channel exists before the permission prompt on Android only', async () => {

@@ -1,10 +1,12 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import type { PushService } from '@/services/types';
+import type { PermissionStatus, PushService } from '@/services/types';
 
 /** Equals `defaultChannel` in app.config.ts. */
 const ANDROID_CHANNEL_ID = 'daily-question';
+const PROMPT_MARKER_KEY = 'notification-permission-requested';
 
 /** Android 13 shows the permission prompt and issues a token only once a channel exists. */
 async function createAndroidChannel(): Promise<void> {
@@ -14,6 +16,13 @@ async function createAndroidChannel(): Promise<void> {
       importance: Notifications.AndroidImportance.DEFAULT,
     });
   }
+}
+
+/** Android 13 reports "denied" and `canAskAgain` both before the first prompt and after it. */
+async function getPermissionStatus(): Promise<PermissionStatus> {
+  const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+  const hasPrompted = (await AsyncStorage.getItem(PROMPT_MARKER_KEY)) !== null;
+  return status === 'denied' && canAskAgain && !hasPrompted ? 'undetermined' : status;
 }
 
 export function createPushService(): PushService {
@@ -27,9 +36,10 @@ export function createPushService(): PushService {
   });
 
   return {
-    permissionStatus: async () => (await Notifications.getPermissionsAsync()).status,
+    permissionStatus: getPermissionStatus,
     requestPermission: async () => {
       await createAndroidChannel();
+      await AsyncStorage.setItem(PROMPT_MARKER_KEY, '1');
       return (await Notifications.requestPermissionsAsync()).status;
     },
     register: async () => {
