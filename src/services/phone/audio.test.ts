@@ -9,6 +9,7 @@ jest.mock('expo-audio', () => ({
     currentTime: 0,
     play: jest.fn(),
     pause: jest.fn(),
+    remove: jest.fn(),
     release: jest.fn(),
     seekTo: jest.fn(async () => undefined),
     addListener(_eventName, listener) {
@@ -87,6 +88,23 @@ test('stopping pauses a player that is still loading', async () => {
   audio.stop();
 
   expect(getPlayer().pause).toHaveBeenCalled();
+});
+
+test('a stopped player is removed, so that a return to the foreground cannot resume it', async () => {
+  await playClip();
+
+  audio.stop();
+
+  expect(getPlayer().remove).toHaveBeenCalled();
+});
+
+test('a replay after a stop uses a new player', async () => {
+  await playClip();
+  audio.stop();
+
+  await playClip('replay');
+
+  expect(getPlayer(1).play).toHaveBeenCalled();
 });
 
 test('a load error makes the audio unavailable', async () => {

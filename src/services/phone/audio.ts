@@ -7,6 +7,7 @@ const MAX_CLIP_COUNT = 3;
 export const LOAD_TIMEOUT_MS = 15_000;
 
 interface Clip {
+  url: string;
   player: AudioPlayer;
   /** Latched, because expo-audio reports a load failure only in an event. */
   hasFailed: boolean;
@@ -42,8 +43,11 @@ export function createAudioService(): AudioService {
   }
 
   function createClip(url: string): Clip {
-    const clip = { player: createAudioPlayer({ uri: url }), hasFailed: false };
-    clip.player.addListener('playbackStatusUpdate', ({ error, didJustFinish, playing }) => {
+    // By default iOS deactivates the session 100 ms after a pause, which silences a playback that
+    // is still loading or seeking.
+    const player = createAudioPlayer({ uri: url }, { keepAudioSessionActive: true });
+    const clip = { url, player, hasFailed: false };
+    player.addListener('playbackStatusUpdate', ({ error, didJustFinish, playing }) => {
       if (error) {
         failClip(clip);
       } else if (playback?.clip === clip && didJustFinish) {
@@ -55,11 +59,13 @@ export function createAudioService(): AudioService {
     return clip;
   }
 
-  function releaseClip(url: string, clip: Clip): void {
+  function releaseClip(clip: Clip): void {
     if (playback?.clip === clip) {
       endPlayback('idle');
     }
-    clips.delete(url);
+    clips.delete(clip.url);
+    // On Android, `release` frees the player and only `remove` unregisters it.
+    clip.player.remove();
     clip.player.release();
   }
 
@@ -67,13 +73,13 @@ export function createAudioService(): AudioService {
   function loadClip(url: string): Clip {
     const cachedClip = clips.get(url);
     if (cachedClip?.hasFailed) {
-      releaseClip(url, cachedClip);
+      releaseClip(cachedClip);
     }
     const clip = clips.get(url) ?? createClip(url);
     clips.delete(url);
     clips.set(url, clip);
-    for (const [oldUrl, oldClip] of [...clips].slice(0, -MAX_CLIP_COUNT)) {
-      releaseClip(oldUrl, oldClip);
+    for (const oldClip of [...clips.values()].slice(0, -MAX_CLIP_COUNT)) {
+      releaseClip(oldClip);
     }
     return clip;
   }
@@ -104,6 +110,11 @@ export function createAudioService(): AudioService {
       onStatus('idle');
       startPlayback(playback, trigger).catch(() => failClip(clip));
     },
-    stop: () => endPlayback('idle'),
+    stop: () => {
+      // A pause is not enough: expo-audio resumes a player that the background or a call paused.
+      if (playback) {
+        releaseClip(playback.clip);
+      }
+    },
   };
 }
