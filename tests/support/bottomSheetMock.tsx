@@ -38,7 +38,7 @@ export function BottomSheetModalProvider({ children }: { children: ReactNode }):
 }
 
 interface BottomSheetModalProps {
-  ref: Ref<{ present: () => void }>;
+  ref: Ref<{ present: () => void; dismiss: () => void }>;
   children: ReactNode;
 }
 
@@ -46,7 +46,10 @@ export function BottomSheetModal({ ref, children }: BottomSheetModalProps): null
   const id = useId();
   const setContents = useContext(SetContentsContext);
   const [isPresented, setIsPresented] = useState(false);
-  useImperativeHandle(ref, () => ({ present: () => setIsPresented(true) }));
+  useImperativeHandle(ref, () => ({
+    present: () => setIsPresented(true),
+    dismiss: () => setIsPresented(false),
+  }));
 
   useLayoutEffect(() => {
     setContents?.((contents) => ({ ...contents, [id]: isPresented && children }));

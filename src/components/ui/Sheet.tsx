@@ -45,10 +45,14 @@ function OpenSheet({
   const registerSheet = useRegisterSheet();
   const modalRef = useRef<BottomSheetModal>(null);
 
+  useEffect(() => registerSheet(), [registerSheet]);
+
   useEffect(() => {
-    modalRef.current?.present();
-    return registerSheet();
-  }, [registerSheet]);
+    const modal = modalRef.current;
+    modal?.present();
+    // The library leaves a modal on the screen if it unmounts before its first animation starts.
+    return () => modal?.dismiss();
+  }, []);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
