@@ -19,6 +19,9 @@ import type { RootStackParamList } from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+/** On iOS 26 a sideways drag anywhere goes back, and a run would read a sliding tap as quitting. */
+const RUN_OPTIONS = { fullScreenGestureEnabled: false };
+
 export function RootNavigator(): ReactElement {
   const isSignedIn = use(SessionContext) !== null;
   const { scheme, colors } = useTheme();
@@ -35,9 +38,13 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="ChapterDetail" component={ChapterDetailScreen} />
             <Stack.Screen name="PracticeCollection" component={PracticeCollectionScreen} />
-            <Stack.Screen name="Quiz" component={QuizScreen} />
+            <Stack.Screen name="Quiz" component={QuizScreen} options={RUN_OPTIONS} />
             <Stack.Screen name="QuestionExplanation" component={QuestionExplanationScreen} />
-            <Stack.Screen name="SentenceBuilder" component={SentenceBuilderScreen} />
+            <Stack.Screen
+              name="SentenceBuilder"
+              component={SentenceBuilderScreen}
+              options={RUN_OPTIONS}
+            />
             {/* A native modal would cover the sheets, which render in the root view on iOS. */}
             <Stack.Screen
               name="Paywall"
