@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useBottomInset } from '@/components/ui/useBottomInset';
+import { AboveFooterContext, useBottomInset } from '@/components/ui/useBottomInset';
 import { useTheme } from '@/lib/theme';
 import type { ColorToken } from '@/lib/themeTokens';
 
@@ -34,7 +34,9 @@ export function Screen({
       {!hasHero && (
         <View style={[tw`bg-${headerColor}`, { paddingTop: insets.top }]}>{header}</View>
       )}
-      <View style={tw`flex-1`}>{children}</View>
+      <AboveFooterContext value={Boolean(footer)}>
+        <View style={tw`flex-1`}>{children}</View>
+      </AboveFooterContext>
       {footer && (
         <View
           style={[

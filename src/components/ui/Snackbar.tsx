@@ -4,6 +4,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { useBottomInset } from '@/components/ui/useBottomInset';
 import { useTheme } from '@/lib/theme';
 import { CARD_SHADOW, DURATIONS_MS } from '@/lib/themeTokens';
 
@@ -16,9 +17,10 @@ interface SnackbarProps {
   onDismiss: () => void;
 }
 
-/** Floats at the bottom of a Screen's content, above the footer or tab bar. */
+/** Floats at the bottom of a Screen's content, above the footer, tab bar or home indicator. */
 export function Snackbar({ message, action, onDismiss }: SnackbarProps): ReactElement {
   const { tw } = useTheme();
+  const bottomInset = useBottomInset();
   const dismiss = useEffectEvent(onDismiss);
   useAnnouncement(message);
 
@@ -32,8 +34,8 @@ export function Snackbar({ message, action, onDismiss }: SnackbarProps): ReactEl
       role="status"
       entering={FadeIn.duration(DURATIONS_MS.selection)}
       style={[
-        tw`absolute inset-x-5 bottom-3 min-h-13 flex-row items-center gap-3 rounded-tile bg-textPrimary px-4`,
-        { boxShadow: CARD_SHADOW },
+        tw`absolute inset-x-5 min-h-13 flex-row items-center gap-3 rounded-tile bg-textPrimary px-4`,
+        { bottom: bottomInset, boxShadow: CARD_SHADOW },
       ]}
     >
       <AppText variant="label" color="background" style={tw`flex-1 py-3`}>

@@ -1,12 +1,16 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext } from 'react';
+import { createContext, useContext } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const MIN_BOTTOM_PADDING = 16;
 
-/** The bottom padding that clears the home indicator, unless the tab bar already does. */
+/** True in the content of a Screen that has a footer. */
+export const AboveFooterContext = createContext(false);
+
+/** The bottom padding that clears the home indicator, unless a tab bar or a footer already does. */
 export function useBottomInset(): number {
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const isAboveFooter = useContext(AboveFooterContext);
   const insets = useSafeAreaInsets();
-  return Math.max(isAboveTabBar ? 0 : insets.bottom, MIN_BOTTOM_PADDING);
+  return Math.max(isAboveTabBar || isAboveFooter ? 0 : insets.bottom, MIN_BOTTOM_PADDING);
 }
