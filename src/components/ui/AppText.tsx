@@ -32,7 +32,10 @@ export function AppText({
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
   const { locale } = useTranslation();
-  const { fontSize, lineHeight } = TEXT_VARIANTS[variant];
+  const { fontSize } = TEXT_VARIANTS[variant];
+  // iOS scales the font but not the line height, so a line that layout has rounded down never fits
+  // and the text shrinks to 4 points.
+  const lineHeight = textProps.adjustsFontSizeToFit ? undefined : TEXT_VARIANTS[variant].lineHeight;
   const textLanguage = language ?? locale;
   const fontFamily = FONT_FAMILIES[isNumeric ? 'en' : textLanguage][weight];
 
