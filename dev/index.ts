@@ -11,6 +11,7 @@ import { phoneLinks } from '@/services/phone/links';
 import { secureTokenStorage } from '@/services/phone/tokenStorage';
 import type { Services } from '@/services/types';
 
+import { polyfillSetColorScheme } from './browser/appearance';
 import { BrowserTimePicker } from './browser/BrowserTimePicker';
 import { preventScrollOnInputFocus } from './browser/inputFocus';
 import { browserConnectivity, browserLinks, browserTokenStorage } from './browser/services';
@@ -45,6 +46,7 @@ const services: Services = {
 
 if (isBrowser) {
   polyfillFocusedInput();
+  polyfillSetColorScheme();
   preventScrollOnInputFocus();
 }
 void preventAutoHideAsync();

@@ -2,7 +2,7 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
 
-import { useRootBackground } from '@/hooks/useRootBackground';
+import { useNativeTheme } from '@/hooks/useNativeTheme';
 import { FONT_ASSETS } from '@/lib/fonts';
 import { useServices } from '@/services/context';
 import { connectServices, restoreState } from '@/store/lifecycle';
@@ -18,7 +18,7 @@ export function LaunchGate({ children }: { children: ReactNode }): ReactNode {
   // After a font error the system typeface is a usable fallback.
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isLoading = status === 'loading' || !(areFontsLoaded || fontError);
-  useRootBackground();
+  useNativeTheme();
 
   useEffect(() => {
     const disconnectServices = connectServices(services);
