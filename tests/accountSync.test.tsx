@@ -1,4 +1,4 @@
-import { act, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import { getCalendars } from 'expo-localization';
 
 import { setUnconfirmedPurchase } from '@/store/entitlement';
@@ -6,6 +6,7 @@ import { usePreferencesStore } from '@/store/preferences';
 
 import { ACTIVE_ENTITLEMENT } from '../dev/api/fixtures';
 import { HttpError } from '../dev/api/state';
+import { advanceTime } from './support/actions';
 import { renderApp, returnToForeground } from './support/renderApp';
 
 const HOME_ROUTES = [
@@ -21,8 +22,6 @@ const HOME_ROUTES = [
 const getRequestedRoutes = (api) => api.requests.map(({ route }) => route).sort();
 const setDeviceTimezone = (timeZone) => getCalendars.mockReturnValue([{ timeZone }]);
 
-jest.useFakeTimers();
-
 afterEach(() => setDeviceTimezone('Asia/Tokyo'));
 
 describe('Home', () => {
@@ -36,7 +35,7 @@ describe('Home', () => {
 
   test('is refetched on foreground', async () => {
     const { api } = await renderApp();
-    await act(() => jest.advanceTimersByTimeAsync(100));
+    await advanceTime(100);
     api.requests.length = 0;
 
     await returnToForeground();
@@ -62,7 +61,9 @@ describe('settings', () => {
       arrange: ({ api }) => api.failRoute('PUT /settings', new HttpError(422, 'invalid_request')),
     });
 
-    await waitFor(() => expect(api.getRequests('PUT /settings')).toHaveLength(1));
+    await advanceTime(60_000);
+
+    expect(api.getRequests('PUT /settings')).toHaveLength(1);
   });
 
   test("the device's language becomes the locale of e-mail and notifications", async () => {
@@ -114,11 +115,11 @@ describe('entitlement', () => {
     const { api } = await renderApp({
       arrange: ({ api }) => (api.entitlement = { ...ACTIVE_ENTITLEMENT, expiresAt }),
     });
-    await act(() => jest.advanceTimersByTimeAsync(9_000));
+    await advanceTime(9_000);
     expect(api.getRequests('GET /entitlement')).toHaveLength(1);
     api.entitlement = { ...ACTIVE_ENTITLEMENT, state: 'expired', expiresAt };
 
-    await act(() => jest.advanceTimersByTimeAsync(2_000));
+    await advanceTime(2_000);
 
     await waitFor(() => expect(api.getRequests('GET /chapters')).toHaveLength(2));
   });

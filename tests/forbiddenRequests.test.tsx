@@ -1,22 +1,19 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { FREE_ENTITLEMENT } from '../dev/api/fixtures';
 import { HttpError } from '../dev/api/state';
-import { renderApp, returnToForeground } from './support/renderApp';
+import { advanceTime, pressButton } from './support/actions';
+import { returnToForeground } from './support/renderApp';
+import { findButton, PAYWALL_HEADING, renderHome, START_TRIAL } from './support/screens';
 
-jest.useFakeTimers();
-
-const PAYWALL_BUTTON = { name: 'Start 3-day free trial' };
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await act(() => jest.advanceTimersByTimeAsync(100));
+async function openSecondChapter() {
+  await pressButton(/^Chapter 2: /);
+  await advanceTime(100);
 }
 
 /** Home still shows chapter 2 as open, because the app has not learned of the expiry. */
 async function renderExpiredSubscription() {
-  const app = await renderApp({ isSubscribed: true });
-  await screen.findByText('Study by topic');
+  const app = await renderHome({ isSubscribed: true });
   app.api.entitlement = FREE_ENTITLEMENT;
   return app;
 }
@@ -24,23 +21,23 @@ async function renderExpiredSubscription() {
 test('a 403 on opening a screen opens the Paywall', async () => {
   await renderExpiredSubscription();
 
-  await pressButton(/Voice/);
+  await openSecondChapter();
 
-  expect(await screen.findByRole('button', PAYWALL_BUTTON)).toBeOnTheScreen();
+  expect(await findButton(START_TRIAL)).toBeOnTheScreen();
 });
 
 test('a purchase after a 403 returns to the screen, loaded', async () => {
   await renderExpiredSubscription();
-  await pressButton(/Voice/);
+  await openSecondChapter();
 
-  await pressButton(PAYWALL_BUTTON.name);
+  await pressButton(START_TRIAL);
 
   expect(await screen.findByRole('button', { name: 'Start in order' })).toBeOnTheScreen();
 });
 
 test('a closed Paywall does not reopen on foreground', async () => {
   await renderExpiredSubscription();
-  await pressButton(/Voice/);
+  await openSecondChapter();
   await pressButton('Close');
 
   await returnToForeground();
@@ -49,23 +46,23 @@ test('a closed Paywall does not reopen on foreground', async () => {
 });
 
 test('a 403 on a background refetch locks the screen without navigating', async () => {
-  const { api } = await renderApp({ isSubscribed: true });
-  await pressButton(/Voice/);
+  const { api } = await renderHome({ isSubscribed: true });
+  await openSecondChapter();
   api.entitlement = FREE_ENTITLEMENT;
 
   await returnToForeground();
 
   expect(await screen.findByText('Available with Premium')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', PAYWALL_BUTTON)).toBeNull();
+  expect(screen.queryByRole('heading', PAYWALL_HEADING)).toBeNull();
 });
 
 test('a 403 on loading questions for a tap opens the Paywall', async () => {
-  await renderApp({
+  await renderHome({
     arrange: ({ api }) =>
       api.failRoute('GET /drills/mixed', new HttpError(403, 'subscription_required')),
   });
 
   await pressButton(/Mixed drill/);
 
-  expect(await screen.findByRole('button', PAYWALL_BUTTON)).toBeOnTheScreen();
+  expect(await findButton(START_TRIAL)).toBeOnTheScreen();
 });

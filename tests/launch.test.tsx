@@ -1,28 +1,12 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
 
-import { enqueueAttempt } from '@/store/outbox';
-
 import { HttpError } from '../dev/api/state';
+import { advanceTime, enqueueAnswer, pressButton } from './support/actions';
 import { renderApp, restartApp, returnToForeground, setOnline } from './support/renderApp';
+import { findHome, findWelcome } from './support/screens';
 
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
-jest.useFakeTimers();
-
-const findHome = () => screen.findByText('Study by topic');
-const findWelcome = () => screen.findByRole('button', { name: 'Continue with e-mail' });
-const pressRetry = () =>
-  act(async () => fireEvent.press(screen.getByRole('button', { name: 'Retry' })));
-
-const answerQuestion = ({ api }) =>
-  act(async () =>
-    enqueueAttempt({
-      question: api.getQuestion('chapter-1-question-1'),
-      chosenIndex: 1,
-      msTaken: 900,
-      mode: 'order',
-    }),
-  );
 
 const renderOffline = () => renderApp({ arrange: ({ api }) => (api.isReachable = false) });
 
@@ -45,7 +29,7 @@ describe('launch', () => {
   test('Retry stays on "Connection required" while offline', async () => {
     await renderOffline();
 
-    await pressRetry();
+    await pressButton('Retry');
 
     expect(screen.getByText('Connection required')).toBeOnTheScreen();
   });
@@ -53,7 +37,7 @@ describe('launch', () => {
   test('Retry opens Home once the network is back', async () => {
     await setOnline(await renderOffline(), true);
 
-    await pressRetry();
+    await pressButton('Retry');
 
     expect(await findHome()).toBeOnTheScreen();
   });
@@ -61,7 +45,7 @@ describe('launch', () => {
   test('an offline launch says how many answers are unsent', async () => {
     const app = await renderApp();
     await setOnline(app, false);
-    await answerQuestion(app);
+    await enqueueAnswer(app);
 
     await restartApp(app);
 
@@ -76,7 +60,7 @@ describe('launch', () => {
     await screen.findByText('Something went wrong');
     api.dailyQuestions = [];
 
-    await pressRetry();
+    await pressButton('Retry');
 
     expect(await findHome()).toBeOnTheScreen();
     expect(services.reportError).toHaveBeenCalledWith(expect.any(TypeError), expect.anything());
@@ -86,13 +70,15 @@ describe('launch', () => {
 
 describe('a failed request', () => {
   test('shows an error after 15 seconds, and Retry loads the screen', async () => {
-    let recover;
-    await renderApp({ arrange: ({ api }) => (recover = api.failRoute('GET /chapters', 'hang')) });
-    await act(() => jest.advanceTimersByTimeAsync(15_100));
+    let restoreRoute;
+    await renderApp({
+      arrange: ({ api }) => (restoreRoute = api.failRoute('GET /chapters', 'hang')),
+    });
+    await advanceTime(15_100);
     expect(screen.getByText('Couldn’t load')).toBeOnTheScreen();
 
-    recover();
-    await pressRetry();
+    restoreRoute();
+    await pressButton('Retry');
 
     expect(await findHome()).toBeOnTheScreen();
   });
@@ -103,7 +89,7 @@ describe('a failed request', () => {
     api.failRoute('GET /chapters');
 
     await returnToForeground();
-    await act(() => jest.advanceTimersByTimeAsync(100));
+    await advanceTime(100);
 
     expect(screen.getByText('Study by topic')).toBeOnTheScreen();
   });
@@ -121,12 +107,12 @@ describe('a 401', () => {
 
   test("keeps unsent answers for the account's next sign-in", async () => {
     const app = await renderApp();
-    const recover = app.api.failRoute('POST /attempts', new HttpError(401, 'unauthorized'));
-    await answerQuestion(app);
+    const restoreRoute = app.api.failRoute('POST /attempts', new HttpError(401, 'unauthorized'));
+    await enqueueAnswer(app);
     await findWelcome();
 
-    recover();
-    fireEvent.press(screen.getByRole('button', { name: 'Continue with Google' }));
+    restoreRoute();
+    await pressButton('Continue with Google');
 
     await waitFor(() => expect(app.api.attempts).toHaveLength(1));
   });

@@ -1,16 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { startSession } from '@/store/auth';
 
+import { pressButton, tapNotification } from './support/actions';
 import { renderApp } from './support/renderApp';
 
 const TODAY = { id: 'daily-2027-01-21', sentence: 'She blank here since January 21.' };
 const YESTERDAY = { id: 'daily-2027-01-20', sentence: 'She blank here since January 20.' };
-
-jest.useFakeTimers();
-
-const tapNotification = ({ services }, questionId) =>
-  act(async () => services.push.tapNotification(questionId));
 
 async function expectOpenQuestion({ sentence }) {
   expect(await screen.findByRole('button', { name: 'has lived' })).toBeOnTheScreen();
@@ -47,19 +43,19 @@ test.each([
   await tapNotification(await renderApp(), questionId);
   await screen.findByText(title);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Solve today’s question' }));
+  await pressButton('Solve today’s question');
 
   await expectOpenQuestion(TODAY);
 });
 
 test('a tap without a connection can be retried', async () => {
   const app = await renderApp();
-  const recover = app.api.failRoute('GET /questions/{id}', 'offline');
+  const restoreRoute = app.api.failRoute('GET /questions/{id}', 'offline');
   await tapNotification(app, TODAY.id);
   await screen.findByText('Connection required');
 
-  recover();
-  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  restoreRoute();
+  await pressButton('Retry');
 
   await expectOpenQuestion(TODAY);
 });

@@ -1,27 +1,15 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { endSession, startSession } from '@/store/auth';
-import { enqueueAttempt } from '@/store/outbox';
 
 import { TODAY } from '../dev/api/fixtures';
-import { advanceTime, answerQuestions, CORRECT_CHOICE, renderRun } from './quiz/quizActions';
-import { renderApp, restartApp, setOnline } from './support/renderApp';
+import { advanceTime, enqueueAnswer } from './support/actions';
+import { answerQuestions, CORRECT_CHOICE, renderRun } from './support/quiz';
+import { restartApp, setOnline } from './support/renderApp';
+import { renderHome } from './support/screens';
 
-const answerDailyWrongly = ({ api }) =>
-  act(async () =>
-    enqueueAttempt({
-      question: api.getQuestion(`daily-${TODAY}`),
-      chosenIndex: 0,
-      msTaken: 900,
-      mode: 'daily',
-    }),
-  );
-
-async function renderHome() {
-  const app = await renderApp();
-  await screen.findByText('Study by topic');
-  return app;
-}
+const answerDailyWrongly = (app) =>
+  enqueueAnswer(app, { questionId: `daily-${TODAY}`, chosenIndex: 0, mode: 'daily' });
 
 test('a stored answer stays visible while the refetch is pending', async () => {
   const app = await renderHome();
@@ -59,10 +47,10 @@ test('an unsent answer is stored after a restart', async () => {
 
 test("the next account neither sees nor sends the previous account's unsent answer", async () => {
   const app = await renderHome();
-  const recover = app.api.failRoute('POST /attempts');
+  const restoreRoute = app.api.failRoute('POST /attempts');
   await answerDailyWrongly(app);
   await act(async () => endSession());
-  recover();
+  restoreRoute();
   app.api.session = { token: 'second-token', user: { id: 'account-2', email: null } };
 
   await act(async () => startSession(app.api.session));

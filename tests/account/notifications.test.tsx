@@ -2,17 +2,10 @@ import { act, screen } from '@testing-library/react-native';
 
 import { useRunHistoryStore } from '@/store/runHistory';
 
-import { CORRECT_CHOICE } from '../quiz/quizActions';
+import { advanceTime, enterText, pressButton, pressControl } from '../support/actions';
+import { CORRECT_CHOICE, pressAfterLock } from '../support/quiz';
 import { restartApp, returnToForeground } from '../support/renderApp';
-import {
-  advanceTime,
-  enterText,
-  pressAfterLock,
-  pressButton,
-  pressControl,
-  renderHome,
-  renderSettings,
-} from './accountActions';
+import { renderHome, renderSettings } from '../support/screens';
 
 const DENIED_MESSAGE = 'Notifications off in system settings';
 

@@ -2,12 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { FREE_ENTITLEMENT } from '../../dev/api/fixtures';
 import { HttpError } from '../../dev/api/state';
-import { advanceTime, pressButton, renderHome, renderSettings } from './accountActions';
+import { advanceTime, pressButton } from '../support/actions';
+import { PAYWALL_HEADING, renderHome, renderSettings, START_TRIAL } from '../support/screens';
 
-const START_TRIAL = 'Start 3-day free trial';
 const RECEIPT_ROUTE = 'POST /entitlement/receipt';
-
-const queryPaywall = () => screen.queryByRole('heading', { name: /^Every chapter/ });
 
 async function renderPaywall(arrange) {
   const app = await renderHome({ arrange });
@@ -126,7 +124,7 @@ test('Restore with a purchase closes the Paywall', async () => {
   await pressButton('Restore');
 
   await screen.findByRole('tab', { name: 'Home' });
-  expect(queryPaywall()).toBeNull();
+  expect(screen.queryByRole('heading', PAYWALL_HEADING)).toBeNull();
 });
 
 test('an unavailable store offers no purchase', async () => {

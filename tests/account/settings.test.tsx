@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { COLORS } from '@/lib/themeTokens';
 
 import { ACTIVE_ENTITLEMENT } from '../../dev/api/fixtures';
-import { pressButton, pressControl, renderSettings } from './accountActions';
+import { pressButton, pressControl } from '../support/actions';
+import { renderSettings } from '../support/screens';
 
 const renderWithSettings = (settings) =>
   renderSettings({ arrange: ({ api }) => (api.settings = { ...api.settings, ...settings }) });

@@ -1,11 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { enqueueAttempt } from '@/store/outbox';
-
+import { enqueueAnswer, pressButton } from '../support/actions';
 import { setOnline } from '../support/renderApp';
-import { pressButton, renderSettings } from './accountActions';
-
-const findWelcome = () => screen.findByRole('button', { name: 'Continue with e-mail' });
+import { findWelcome, renderSettings } from '../support/screens';
 
 test('a confirmed sign-out revokes the session and returns to Welcome', async () => {
   const { api } = await renderSettings();
@@ -20,10 +17,7 @@ test('a confirmed sign-out revokes the session and returns to Welcome', async ()
 test('sign-out warns about unsent answers', async () => {
   const app = await renderSettings();
   await setOnline(app, false);
-  const question = app.api.getQuestion('chapter-1-question-1');
-  await act(async () =>
-    enqueueAttempt({ question, chosenIndex: 1, msTaken: 900, mode: 'order', isRetry: false }),
-  );
+  await enqueueAnswer(app);
 
   await pressButton('Sign out');
 

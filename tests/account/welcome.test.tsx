@@ -2,13 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { EMAIL_CODE } from '../../dev/api/fixtures';
 import { HttpError } from '../../dev/api/state';
+import { advanceTime, enterText, pressButton, pressControl } from '../support/actions';
 import { renderApp, setOnline } from '../support/renderApp';
-import { advanceTime, enterText, pressButton, pressControl } from './accountActions';
+import { findHome } from '../support/screens';
 
 const EMAIL = 'haruka@example.com';
 
 const renderWelcome = (arrange) => renderApp({ isSignedIn: false, arrange });
-const findHomeTab = () => screen.findByRole('tab', { name: 'Home' });
 const enterCode = (code) => enterText('Verification code', code);
 
 async function requestCode(email = EMAIL) {
@@ -24,7 +24,7 @@ describe('e-mail sign-in', () => {
 
     await enterCode(EMAIL_CODE);
 
-    expect(await findHomeTab()).toBeOnTheScreen();
+    expect(await findHome()).toBeOnTheScreen();
   });
 
   test('full-width input is sent as ASCII', async () => {
@@ -88,7 +88,7 @@ describe('e-mail sign-in', () => {
 
     await pressButton('Sign in');
 
-    expect(await findHomeTab()).toBeOnTheScreen();
+    expect(await findHome()).toBeOnTheScreen();
   });
 
   test('resending is disabled during the countdown', async () => {
@@ -148,7 +148,7 @@ describe('provider sign-in', () => {
 
     await pressButton('Continue with Google');
 
-    expect(await findHomeTab()).toBeOnTheScreen();
+    expect(await findHome()).toBeOnTheScreen();
   });
 
   test('a cancelled dialog shows no error', async () => {
@@ -178,7 +178,7 @@ describe('provider sign-in', () => {
 
     await enterCode(EMAIL_CODE);
 
-    expect(await findHomeTab()).toBeOnTheScreen();
+    expect(await findHome()).toBeOnTheScreen();
     expect(api.getRequests('POST /auth/oauth')[1].body).toMatchObject({ emailCode: EMAIL_CODE });
   });
 });

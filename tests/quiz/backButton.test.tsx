@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
-import { answerQuestions, CORRECT_CHOICE, queryQuestionNumber, renderRun } from './quizActions';
+import { answerQuestions, CORRECT_CHOICE, queryQuestionNumber, renderRun } from '../support/quiz';
 
 let backHandlers = [];
 

@@ -3,14 +3,9 @@ import * as Haptics from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 
 import { IN_MEMORY_BASE_URL } from '../../dev/api/InMemoryApi';
+import { pressButton } from '../support/actions';
+import { CORRECT_CHOICE, pressAfterLock, renderRun, WRONG_CHOICE } from '../support/quiz';
 import { setAppState } from '../support/renderApp';
-import {
-  CORRECT_CHOICE,
-  pressAfterLock,
-  pressButton,
-  renderRun,
-  WRONG_CHOICE,
-} from './quizActions';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),

@@ -1,17 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { TODAY } from '../../dev/api/fixtures';
-import { setOnline } from '../support/renderApp';
+import { advanceTime, pressButton } from '../support/actions';
 import {
-  advanceTime,
   answerQuestions,
   CORRECT_CHOICE,
   pressAfterLock,
-  pressButton,
   queryQuestionNumber,
   renderRun,
   WRONG_CHOICE,
-} from './quizActions';
+} from '../support/quiz';
+import { setOnline } from '../support/renderApp';
 
 const TRANSLATION = '彼女はずっとここに住んでいる。';
 const DAILY_RUN = { origin: { type: 'daily', isToday: true }, questionIds: [`daily-${TODAY}`] };

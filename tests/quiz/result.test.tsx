@@ -4,16 +4,15 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useRunHistoryStore } from '@/store/runHistory';
 
 import { FREE_ENTITLEMENT } from '../../dev/api/fixtures';
-import { returnToForeground } from '../support/renderApp';
+import { advanceTime, pressButton } from '../support/actions';
 import {
-  advanceTime,
   answerQuestions,
   CORRECT_CHOICE,
   pressAfterLock,
-  pressButton,
   renderRun,
   WRONG_CHOICE,
-} from './quizActions';
+} from '../support/quiz';
+import { returnToForeground } from '../support/renderApp';
 
 jest.mock('react-native-reanimated', () => ({
   __esModule: true,

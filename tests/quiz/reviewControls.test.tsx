@@ -1,24 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { pressButton, pressControl } from '../support/actions';
+import { CORRECT_CHOICE, pressAfterLock, renderRun, WRONG_CHOICE } from '../support/quiz';
 import { setOnline } from '../support/renderApp';
-import {
-  advanceTime,
-  CORRECT_CHOICE,
-  pressAfterLock,
-  pressButton,
-  renderRun,
-  WRONG_CHOICE,
-} from './quizActions';
 
 const QUESTION_ID = 'chapter-1-question-1';
 
 const getToggle = () => screen.getByRole('switch', { name: 'Add to review' });
+const pressToggle = () => pressControl('switch', 'Add to review');
 const getStoredReasons = (api) => api.reviewItems.map(({ reason }) => reason);
-
-async function pressToggle() {
-  fireEvent.press(getToggle());
-  await advanceTime(0);
-}
 
 async function renderAnswer(choice, { storedReason, origin } = {}) {
   const app = await renderRun({

@@ -2,14 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { QuestionCard } from '@/components/quiz/QuestionCard';
 
+import { advanceTime, pressButton } from '../support/actions';
+import { answerQuestions, CORRECT_CHOICE, renderRun } from '../support/quiz';
 import { setAppState } from '../support/renderApp';
-import {
-  advanceTime,
-  answerQuestions,
-  CORRECT_CHOICE,
-  pressButton,
-  renderRun,
-} from './quizActions';
 
 jest.mock('@/components/quiz/QuestionCard', () => ({
   QuestionCard: jest.fn(jest.requireActual('@/components/quiz/QuestionCard').QuestionCard),

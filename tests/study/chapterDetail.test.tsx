@@ -1,19 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { HttpError } from '../../dev/api/state';
+import { pressButton, pressControl } from '../support/actions';
+import { answerQuestions, CORRECT_CHOICE, pressAfterLock, WRONG_CHOICE } from '../support/quiz';
 import { setOnline } from '../support/renderApp';
-import {
-  answerQuestions,
-  CORRECT_CHOICE,
-  expectRunStart,
-  PAYWALL_HEADING,
-  pressAfterLock,
-  pressButton,
-  pressControl,
-  renderStudyApp,
-  storeAttempts,
-  WRONG_CHOICE,
-} from './studyActions';
+import { PAYWALL_HEADING } from '../support/screens';
+import { expectRunStart, renderStudyApp, storeAttempts } from '../support/study';
 
 async function renderChapter(arrange = (_app) => undefined) {
   const app = await renderStudyApp({ arrange });

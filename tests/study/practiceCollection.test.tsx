@@ -2,15 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { formatISO, parseISO, subDays } from 'date-fns';
 
 import { TODAY } from '../../dev/api/fixtures';
-import {
-  advanceTime,
-  answerQuestions,
-  CORRECT_CHOICE,
-  PAYWALL_HEADING,
-  pressButton,
-  renderStudyApp,
-  WRONG_CHOICE,
-} from './studyActions';
+import { advanceTime, pressButton } from '../support/actions';
+import { answerQuestions, CORRECT_CHOICE, WRONG_CHOICE } from '../support/quiz';
+import { PAYWALL_HEADING } from '../support/screens';
+import { renderStudyApp } from '../support/study';
 
 const ENTRY = { name: /She blank/ };
 

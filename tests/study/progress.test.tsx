@@ -1,15 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { TODAY } from '../../dev/api/fixtures';
-import {
-  createProgress,
-  expectRunStart,
-  PAYWALL_HEADING,
-  pressButton,
-  pressControl,
-  renderStudyApp,
-  storeAttempts,
-} from './studyActions';
+import { pressButton, pressControl } from '../support/actions';
+import { PAYWALL_HEADING } from '../support/screens';
+import { createProgress, expectRunStart, renderStudyApp, storeAttempts } from '../support/study';
 
 const SECTION = {
   id: 'chapter-1-section-2',

@@ -1,18 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createQuestion, TODAY } from '../../dev/api/fixtures';
+import { advanceTime, pressButton, pressControl } from '../support/actions';
+import { CORRECT_CHOICE, pressAfterLock } from '../support/quiz';
 import { setAppState } from '../support/renderApp';
-import {
-  advanceTime,
-  CORRECT_CHOICE,
-  createProgress,
-  expectRunStart,
-  PAYWALL_HEADING,
-  pressAfterLock,
-  pressButton,
-  pressControl,
-  renderStudyApp,
-} from './studyActions';
+import { PAYWALL_HEADING } from '../support/screens';
+import { createProgress, expectRunStart, renderStudyApp } from '../support/study';
 
 const UNDO_TIMEOUT_MS = 6000;
 const FIRST_ROW = { name: /^She blank in room 1-2\./ };

@@ -9,6 +9,7 @@ import { useNotificationPromptStore } from '@/store/notificationPrompt';
 import { useOutboxStore } from '@/store/outbox';
 import { usePreferencesStore } from '@/store/preferences';
 import { useQuizSessionStore } from '@/store/quizSession';
+import { useReviewDeletionStore } from '@/store/reviewDeletion';
 import { useRunHistoryStore } from '@/store/runHistory';
 import { useSettingsStore } from '@/store/settings';
 
@@ -21,7 +22,7 @@ export interface TestApp {
   services: TestServices;
 }
 
-interface RenderAppOptions {
+export interface RenderAppOptions {
   isSignedIn?: boolean;
   isSubscribed?: boolean;
   /** Sets up the API's state and the fakes before the launch. */
@@ -31,6 +32,7 @@ interface RenderAppOptions {
 const appStateListeners = new Set<(status: AppStateStatus) => void>();
 
 beforeEach(async () => {
+  jest.useFakeTimers();
   jest.mocked(AppState.addEventListener).mockImplementation((_type, listener) => {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };
@@ -39,6 +41,8 @@ beforeEach(async () => {
   await AsyncStorage.clear();
 });
 
+afterEach(() => jest.useRealTimers());
+
 function resetStores(): void {
   useAuthStore.setState(useAuthStore.getInitialState());
   useEntitlementStore.setState(useEntitlementStore.getInitialState());
@@ -46,6 +50,7 @@ function resetStores(): void {
   useOutboxStore.setState(useOutboxStore.getInitialState());
   usePreferencesStore.setState(usePreferencesStore.getInitialState());
   useQuizSessionStore.setState(useQuizSessionStore.getInitialState());
+  useReviewDeletionStore.setState(useReviewDeletionStore.getInitialState());
   useRunHistoryStore.setState(useRunHistoryStore.getInitialState());
   useSettingsStore.setState(useSettingsStore.getInitialState());
 }

@@ -1,7 +1,9 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { createQuestion } from '../dev/api/fixtures';
-import { advanceTime, pressAfterLock, pressButton, renderHome } from './account/accountActions';
+import { createQuestion } from '../../dev/api/fixtures';
+import { advanceTime, pressButton } from '../support/actions';
+import { pressAfterLock } from '../support/quiz';
+import { renderHome } from '../support/screens';
 
 const QUESTION = createQuestion({ sentence: 'She ___ on and on there.' });
 const CORRECT_ORDER = 'She has lived on and on there.';

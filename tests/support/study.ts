@@ -3,18 +3,11 @@ import { screen } from '@testing-library/react-native';
 import type { Progress } from '@/api/generated';
 
 import { EMPTY_PROGRESS, TODAY } from '../../dev/api/fixtures';
-import { advanceTime } from '../account/accountActions';
-import { renderApp, type TestApp } from '../support/renderApp';
-
-export { advanceTime, pressButton, pressControl } from '../account/accountActions';
-export { answerQuestions, CORRECT_CHOICE, pressAfterLock, WRONG_CHOICE } from '../quiz/quizActions';
-
-export const PAYWALL_HEADING = { name: /^Every chapter/ };
+import { advanceTime } from './actions';
+import { renderApp, type RenderAppOptions, type TestApp } from './renderApp';
 
 /** Launches the app without the notification prompt, which would cover Home after a run. */
-export async function renderStudyApp(
-  options: Parameters<typeof renderApp>[0] = {},
-): Promise<TestApp> {
+export async function renderStudyApp(options: RenderAppOptions = {}): Promise<TestApp> {
   const app = await renderApp({
     ...options,
     arrange: (testApp) => {

@@ -1,28 +1,17 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { Question, Settings } from '@/api/generated';
 import type { QuizOrigin } from '@/domain/quizSession';
 import { useQuizSessionStore } from '@/store/quizSession';
 
 import { TODAY } from '../../dev/api/fixtures';
-import { renderApp, type TestApp } from '../support/renderApp';
+import { advanceTime, pressButton } from './actions';
+import { renderApp, type TestApp } from './renderApp';
 
 export const CORRECT_CHOICE = 'has lived';
 export const WRONG_CHOICE = 'lives';
 
 const INPUT_LOCK_MS = 400;
-
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
-export async function advanceTime(durationMs: number): Promise<void> {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(0);
-}
 
 /** Waits for the double-tap lock of a newly shown phase, and then presses the button. */
 export async function pressAfterLock(name: string): Promise<void> {
