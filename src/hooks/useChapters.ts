@@ -7,6 +7,11 @@ export function useChapters(): UseQueryResult<Chapter[]> {
   return useQuery(chaptersQuery);
 }
 
+/** The chapter's entry in the chapter list, once that has loaded. */
+export function useChapterSummary(chapterId: string | null): Chapter | undefined {
+  return useChapters().data?.find(({ id }) => id === chapterId);
+}
+
 export function useChapter(chapterId: string): UseQueryResult<ChapterDetail> {
   return useQuery(createChapterQuery(chapterId));
 }

@@ -2,12 +2,12 @@ import { act, renderHook } from '@testing-library/react-native';
 import { useLocales } from 'expo-localization';
 
 import { LocaleProvider, useTranslation } from '@/lib/i18n';
-import { usePreferencesStore } from '@/store/preferences';
+import { setPreferences } from '@/store/preferences';
 
 jest.mock('expo-localization', () => ({ useLocales: jest.fn() }));
 
 function renderTranslator(deviceLanguageCodes) {
-  usePreferencesStore.setState({ language: 'system' });
+  setPreferences({ language: 'system' });
   useLocales.mockReturnValue(deviceLanguageCodes.map((languageCode) => ({ languageCode })));
   return renderHook(useTranslation, { wrapper: LocaleProvider }).result;
 }
@@ -25,7 +25,7 @@ test('the preference overrides the device language', () => {
   const translator = renderTranslator(['ja']);
 
   act(() => {
-    usePreferencesStore.getState().setLanguage('en');
+    setPreferences({ language: 'en' });
   });
 
   expect(translator.current.t('common.retry')).toBe('Retry');

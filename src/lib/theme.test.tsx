@@ -4,14 +4,14 @@ import { useColorScheme, View } from 'react-native';
 
 import { useTheme } from '@/lib/theme';
 import { COLORS } from '@/lib/themeTokens';
-import { usePreferencesStore } from '@/store/preferences';
+import { setPreferences } from '@/store/preferences';
 
 const MemoizedSurface = memo(function Surface() {
   return <View testID="surface" style={useTheme().tw`bg-surface`} />;
 });
 
 beforeEach(() => {
-  usePreferencesStore.setState({ theme: 'system' });
+  setPreferences({ theme: 'system' });
   useColorScheme.mockReturnValue('dark');
 });
 
@@ -25,7 +25,7 @@ test('a changed preference restyles a memoized component', () => {
   render(<MemoizedSurface />);
 
   act(() => {
-    usePreferencesStore.getState().setTheme('light');
+    setPreferences({ theme: 'light' });
   });
 
   expect(screen.getByTestId('surface')).toHaveStyle({ backgroundColor: COLORS.light.surface });

@@ -9,16 +9,20 @@ import { ResultPhase } from '@/components/quiz/ResultPhase';
 import { useQuitConfirmation } from '@/components/quiz/useQuitConfirmation';
 import { getCurrentItem } from '@/domain/quiz';
 import { isDrill, isSessionFinished, type QuizSession } from '@/domain/quizSession';
-import { useChapters } from '@/hooks/useChapters';
+import { useChapterSummary } from '@/hooks/useChapters';
 import { usePreloadAudio } from '@/hooks/useSentenceAudio';
 import { formatChapterTitle } from '@/lib/format';
 import { useTranslation } from '@/lib/i18n';
-import { useQuizSessionStore } from '@/store/quizSession';
+import {
+  advanceRun,
+  clearQuizSession,
+  submitAnswer,
+  useQuizSessionStore,
+} from '@/store/quizSession';
 
 export function QuizScreen(): ReactElement | null {
   const session = useQuizSessionStore((state) => state.session);
-  const clearSession = useQuizSessionStore((state) => state.clearSession);
-  useEffect(() => clearSession, [clearSession]);
+  useEffect(() => clearQuizSession, []);
   return session && <Quiz key={session.id} session={session} />;
 }
 
@@ -26,12 +30,10 @@ function Quiz({ session }: { session: QuizSession }): ReactElement {
   const { origin, run } = session;
   const translator = useTranslation();
   const navigation = useNavigation();
-  const submitAnswer = useQuizSessionStore((state) => state.submitAnswer);
-  const advanceRun = useQuizSessionStore((state) => state.advanceRun);
   const isFinished = isSessionFinished(session);
   const quitConfirmation = useQuitConfirmation(!isFinished);
   const question = getCurrentItem(run);
-  const chapter = useChapters().data?.find(({ id }) => id === question.chapterId);
+  const chapter = useChapterSummary(question.chapterId);
   const chapterTitle = chapter && formatChapterTitle(chapter, translator);
   // The first unanswered question: this one until it is answered, and then the next.
   usePreloadAudio(run.items[run.answers.length]?.audioUrl);

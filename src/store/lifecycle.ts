@@ -8,16 +8,16 @@ import { useAuthStore } from './auth';
 import { clearCachedEntitlement, useEntitlementStore } from './entitlement';
 import { useOutboxStore } from './outbox';
 import { usePreferencesStore } from './preferences';
-import { useQuizSessionStore } from './quizSession';
-import { useRunHistoryStore } from './runHistory';
+import { clearQuizSession } from './quizSession';
+import { clearRunHistory } from './runHistory';
 import { clearSettingsStore } from './settings';
 
 /** The outbox is not cleared: it is per account and waits for that account's next sign-in. */
 function clearAccountState(): void {
   clearCachedEntitlement();
   clearSettingsStore();
-  useQuizSessionStore.getState().clearSession();
-  useRunHistoryStore.getState().clearRunHistory();
+  clearQuizSession();
+  clearRunHistory();
 }
 
 /** Connects the API client, React Query and the auth store to the device. */

@@ -4,17 +4,20 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 interface RunHistoryState {
   hasFinishedRun: boolean;
-  markRunFinished: () => void;
-  clearRunHistory: () => void;
 }
 
 export const useRunHistoryStore = create<RunHistoryState>()(
-  persist(
-    (set) => ({
-      hasFinishedRun: false,
-      markRunFinished: () => set({ hasFinishedRun: true }),
-      clearRunHistory: () => set({ hasFinishedRun: false }),
-    }),
-    { name: 'run-history', version: 1, storage: createJSONStorage(() => AsyncStorage) },
-  ),
+  persist((): RunHistoryState => ({ hasFinishedRun: false }), {
+    name: 'run-history',
+    version: 1,
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
 );
+
+export function markRunFinished(): void {
+  useRunHistoryStore.setState({ hasFinishedRun: true });
+}
+
+export function clearRunHistory(): void {
+  useRunHistoryStore.setState({ hasFinishedRun: false });
+}

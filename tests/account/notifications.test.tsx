@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { useRunHistoryStore } from '@/store/runHistory';
+import { markRunFinished } from '@/store/runHistory';
 
 import { advanceTime, enterText, pressButton, pressControl } from '../support/actions';
 import { CORRECT_CHOICE, pressAfterLock } from '../support/quiz';
@@ -13,15 +13,15 @@ const queryPrompt = () => screen.queryByRole('heading', { name: 'One question ev
 const getSwitch = () => screen.getByRole('switch', { name: 'Daily notification' });
 const denyPermission = ({ services }) => (services.push.permission = 'denied');
 
-async function markRunFinished() {
-  await act(async () => useRunHistoryStore.getState().markRunFinished());
+async function finishRun() {
+  await act(async () => markRunFinished());
   await advanceTime(0);
 }
 
 describe('the prompt', () => {
   async function renderPrompt() {
     const app = await renderHome();
-    await markRunFinished();
+    await finishRun();
     return app;
   }
 
@@ -91,7 +91,7 @@ describe('the prompt', () => {
     await pressControl('switch', 'Daily notification');
     await pressControl('tab', 'Home');
 
-    await markRunFinished();
+    await finishRun();
 
     expect(queryPrompt()).toBeNull();
   });

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import type { Question, Settings } from '@/api/generated';
 import type { QuizOrigin } from '@/domain/quizSession';
-import { useQuizSessionStore } from '@/store/quizSession';
+import { startQuizSession } from '@/store/quizSession';
 
 import { TODAY } from '../../dev/api/fixtures';
 import { advanceTime, pressButton } from './actions';
@@ -54,7 +54,7 @@ export async function renderRun({
   });
   await screen.findByRole('button', { name: CORRECT_CHOICE });
   const questions = questionIds.map((id) => ({ ...app.api.getQuestion(id), ...questionOverrides }));
-  await act(async () => useQuizSessionStore.getState().startSession(questions, origin));
+  await act(async () => startQuizSession(questions, origin));
   return app;
 }
 

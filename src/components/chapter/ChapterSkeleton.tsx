@@ -4,7 +4,7 @@ import { ChapterHero } from '@/components/chapter/ChapterHero';
 import { Card } from '@/components/ui/Card';
 import { HeroScrollView } from '@/components/ui/HeroScrollView';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
-import { useChapters } from '@/hooks/useChapters';
+import { useChapterSummary } from '@/hooks/useChapters';
 import { useTheme } from '@/lib/theme';
 
 const TITLE_WIDTHS = ['w-1/2', 'w-1/3', 'w-3/5'];
@@ -12,7 +12,7 @@ const TITLE_WIDTHS = ['w-1/2', 'w-1/3', 'w-3/5'];
 /** The hero is real, because the chapter list already has its data. */
 export function ChapterSkeleton({ chapterId }: { chapterId: string }): ReactElement {
   const { tw } = useTheme();
-  const chapter = useChapters().data?.find(({ id }) => id === chapterId);
+  const chapter = useChapterSummary(chapterId);
   return (
     <HeroScrollView hero={<ChapterHero chapter={chapter} />}>
       <Skeleton>

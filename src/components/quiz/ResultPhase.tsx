@@ -8,7 +8,7 @@ import { isDrill, type QuizSession } from '@/domain/quizSession';
 import { useReviewSummary } from '@/hooks/useReview';
 import { useTranslation } from '@/lib/i18n';
 import type { RootScreenProps } from '@/navigation/types';
-import { useQuizSessionStore } from '@/store/quizSession';
+import { startQuizSession } from '@/store/quizSession';
 
 const EXIT_LABEL_KEYS = {
   chapter: 'quiz.result.backToChapter',
@@ -29,7 +29,6 @@ export function ResultPhase({
 }: ResultPhaseProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<RootScreenProps<'Quiz'>['navigation']>();
-  const startSession = useQuizSessionStore((state) => state.startSession);
   const storedIds = new Set(useReviewSummary().map(({ questionId }) => questionId));
   const storedCount = getWrongItems(run).filter(({ item }) => storedIds.has(item.id)).length;
   const hasAddedToReview = storedCount > 0 && origin.type !== 'review';
@@ -56,7 +55,7 @@ export function ResultPhase({
       onOpenQuestion={(question, { chosenIndex }) =>
         navigation.navigate('QuestionExplanation', { question, chosenIndex })
       }
-      onRetry={(wrongQuestions) => startSession(wrongQuestions, origin, true)}
+      onRetry={(wrongQuestions) => startQuizSession(wrongQuestions, origin, { isRetry: true })}
       onExit={exitRun}
     >
       {isDrill(origin) && <ChapterBreakdown run={run} />}

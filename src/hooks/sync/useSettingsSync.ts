@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useSavedSettings, useSaveSettings, useSettings } from '@/hooks/useSettings';
 import { useTranslation } from '@/lib/i18n';
 import { getDeviceTimezone } from '@/lib/timezone';
-import { usePreferencesStore } from '@/store/preferences';
+import { setPreferences, usePreferencesStore } from '@/store/preferences';
 
 /** Copies the account's language and theme to the device, and its locale and time zone back. */
 export function useSettingsSync(): void {
@@ -16,7 +16,7 @@ export function useSettingsSync(): void {
 
   useEffect(() => {
     if (isLoaded) {
-      usePreferencesStore.setState({ language, theme });
+      setPreferences({ language, theme });
     }
   }, [isLoaded, language, theme]);
 
