@@ -6,7 +6,7 @@ import { toApiError } from './errors';
 import type { ErrorResponse } from './generated';
 import { client } from './generated/client.gen';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 export interface ApiConfig {
   /** Has no trailing slash. */

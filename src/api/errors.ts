@@ -2,7 +2,7 @@ import { AxiosError } from 'axios';
 
 import type { ErrorResponse } from './generated';
 
-export type ApiErrorKind = 'offline' | 'timeout' | 'unauthorized' | 'forbidden' | 'unknown';
+type ApiErrorKind = 'offline' | 'timeout' | 'unauthorized' | 'forbidden' | 'unknown';
 
 export class ApiError extends Error {
   override readonly name = 'ApiError';

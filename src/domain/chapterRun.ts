@@ -6,7 +6,7 @@ export const RUN_LENGTHS = [10, 20, 'all'] as const;
 export type RunLength = (typeof RUN_LENGTHS)[number];
 
 /** `endIndex` is exclusive. */
-export interface QuestionRange {
+interface QuestionRange {
   startIndex: number;
   endIndex: number;
 }
@@ -52,6 +52,10 @@ export function findResumeTarget(
 
 export function estimateMinutes(questionCount: number): number {
   return Math.ceil((questionCount * SECONDS_PER_QUESTION) / 60);
+}
+
+export function countQuestions(chapters: readonly Chapter[]): number {
+  return chapters.reduce((total, chapter) => total + chapter.questionCount, 0);
 }
 
 export function countVerdicts(results: readonly QuestionResult[]): AnswerCounts {

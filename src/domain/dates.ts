@@ -1,6 +1,6 @@
 const JST_OFFSET_MS = 9 * 60 * 60 * 1000;
 
-export type DayPeriod = 'morning' | 'afternoon' | 'evening';
+type DayPeriod = 'morning' | 'afternoon' | 'evening';
 
 /** Uses the phone's time zone. */
 export function getDayPeriod(now: Date): DayPeriod {

@@ -48,7 +48,7 @@ export function getCurrentItem<Item>(run: Run<Item, Answer>): Item {
   return run.items[run.index] as Item;
 }
 
-export interface AnsweredItem<Item, ItemAnswer extends Answer> {
+interface AnsweredItem<Item, ItemAnswer extends Answer> {
   item: Item;
   answer: ItemAnswer;
 }

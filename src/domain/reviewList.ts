@@ -10,7 +10,7 @@ export interface ReviewGroupRow {
   items: ReviewItem[];
 }
 
-export interface ReviewItemRow {
+interface ReviewItemRow {
   type: 'item';
   key: string;
   item: ReviewItem;

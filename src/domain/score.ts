@@ -24,7 +24,7 @@ export function getScore(answers: readonly Answer[]): Score {
   };
 }
 
-export type ScoreLevel = 'perfect' | 'high' | 'middle' | 'low';
+type ScoreLevel = 'perfect' | 'high' | 'middle' | 'low';
 
 export function getScoreLevel({ correctCount, answeredCount, percent }: Score): ScoreLevel {
   if (correctCount === answeredCount) return 'perfect';

@@ -22,7 +22,7 @@ export interface CalendarDay {
   isInStreak: boolean;
 }
 
-export interface CalendarMonth {
+interface CalendarMonth {
   firstDay: Date;
   weeks: CalendarDay[][];
   /** The calendar runs from the month of the first study day to the current month. */

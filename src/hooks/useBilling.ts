@@ -58,25 +58,25 @@ export function useOffer(): UseQueryResult<Offer> {
 export function usePurchase(): UseMutationResult<Entitlement, Error, { withTrial: boolean }> {
   const { billing } = useServices();
   const accountId = useSession().user.id;
-  const submit = useSubmitReceipt();
+  const sendReceipt = useSubmitReceipt();
   return useMutation({
     mutationFn: async (options) => {
       const receipt = await billing.purchase(options);
       setUnconfirmedPurchase(accountId);
-      return submit(receipt);
+      return sendReceipt(receipt);
     },
   });
 }
 
-export type RestoreOutcome = 'restored' | 'nothingToRestore';
+type RestoreOutcome = 'restored' | 'nothingToRestore';
 
 export function useRestorePurchases(): UseMutationResult<RestoreOutcome, Error, void> {
   const { billing } = useServices();
-  const submit = useSubmitReceipt();
+  const sendReceipt = useSubmitReceipt();
   return useMutation({
     mutationFn: async () => {
       const receipt = await billing.restore();
-      const isRestored = receipt !== null && grantsAccess(await submit(receipt));
+      const isRestored = receipt !== null && grantsAccess(await sendReceipt(receipt));
       return isRestored ? 'restored' : 'nothingToRestore';
     },
   });

@@ -22,7 +22,7 @@ export function useNotificationPermission(): UseQueryResult<PermissionStatus> {
   });
 }
 
-export type EnableOutcome = 'enabled' | 'denied' | 'saveFailed';
+type EnableOutcome = 'enabled' | 'denied' | 'saveFailed';
 
 /**
  * Asks for the permission and switches the setting on. It is switched on after a denial too, so

@@ -1,7 +1,7 @@
 import { useTranslation } from '@/lib/i18n';
 import { useServices } from '@/services/context';
 
-export type LegalPage = 'terms' | 'privacy';
+type LegalPage = 'terms' | 'privacy';
 
 export function useOpenLegalPage(): (page: LegalPage) => void {
   const { api, links, reportError } = useServices();

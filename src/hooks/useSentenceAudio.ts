@@ -14,20 +14,20 @@ export function useSentenceAudio(audioUrl: string | null, shouldAutoplay: boolea
   const { api, audio } = useServices();
   const [playback, setPlayback] = useState<{ audioUrl: string; status: PlaybackStatus }>();
 
-  function play(trigger: PlaybackTrigger): void {
+  function playAudio(trigger: PlaybackTrigger): void {
     if (audioUrl !== null) {
       audio.play(api.baseUrl + audioUrl, trigger, (status) => setPlayback({ audioUrl, status }));
     }
   }
 
-  const autoplay = useEffectEvent(() => {
+  const startAutoplay = useEffectEvent(() => {
     if (shouldAutoplay) {
-      play('autoplay');
+      playAudio('autoplay');
     }
   });
 
   useEffect(() => {
-    autoplay();
+    startAutoplay();
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState !== 'active') {
         audio.stop();
@@ -40,7 +40,7 @@ export function useSentenceAudio(audioUrl: string | null, shouldAutoplay: boolea
   }, [audio, audioUrl]);
 
   const status = playback?.audioUrl === audioUrl ? playback.status : 'idle';
-  return { status: audioUrl === null ? 'unavailable' : status, replay: () => play('replay') };
+  return { status: audioUrl === null ? 'unavailable' : status, replay: () => playAudio('replay') };
 }
 
 export function usePreloadAudio(audioUrl: string | null | undefined): void {

@@ -41,6 +41,11 @@ export function formatMinutesAndSeconds(totalSeconds: number): string {
   return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
 }
 
+/** Builds a screen reader's label from the parts that apply. */
+export function joinLabelParts(parts: readonly (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(', ');
+}
+
 export function getLocalizedTitle(
   { title, titleEn }: { title: string; titleEn: string },
   locale: Locale,

@@ -4,7 +4,7 @@ import { create, type TailwindFn } from 'twrnc';
 import { COLORS, RADII, type Colors, type ColorScheme } from '@/lib/themeTokens';
 import { usePreferencesStore } from '@/store/preferences';
 
-export interface Theme {
+interface Theme {
   scheme: ColorScheme;
   colors: Colors;
   /** Resolves token classes such as `bg-surface` and `rounded-card` for this scheme. */

@@ -47,12 +47,18 @@ function appendEntry(entry: OutboxEntry): void {
   }
 }
 
-export interface Answer extends Pick<Attempt, 'chosenIndex' | 'msTaken' | 'mode' | 'isRetry'> {
+interface AttemptInput extends Pick<Attempt, 'chosenIndex' | 'msTaken' | 'mode' | 'isRetry'> {
   question: Pick<Question, 'id' | 'correctIndex'>;
 }
 
 /** Creates the attempt's id, so call it once per answer. */
-export function enqueueAttempt({ question, chosenIndex, msTaken, mode, isRetry }: Answer): void {
+export function enqueueAttempt({
+  question,
+  chosenIndex,
+  msTaken,
+  mode,
+  isRetry,
+}: AttemptInput): void {
   appendEntry({
     id: randomUUID(),
     type: 'attempt',

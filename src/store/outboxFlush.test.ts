@@ -26,14 +26,14 @@ beforeEach(() => {
 
 const answerQuestion = (overrides = {}) =>
   enqueueAttempt({ question: QUESTION, chosenIndex: 1, msTaken: 900, mode: 'order', ...overrides });
-const flush = () => flushOutbox(api.session, () => undefined);
+const flushEntries = () => flushOutbox(api.session, () => undefined);
 const countEntries = () => getEntries(api.session.user.id).length;
 
 describe('flushOutbox', () => {
   test('sends at most 200 attempts per request', async () => {
     Array.from({ length: 201 }).forEach(() => answerQuestion());
 
-    await flush();
+    await flushEntries();
 
     const batchSizes = api.getRequests('POST /attempts').map(({ body }) => body.attempts.length);
     expect(batchSizes).toEqual([200, 1]);
@@ -42,7 +42,7 @@ describe('flushOutbox', () => {
   test('sends msTaken as an integer', async () => {
     answerQuestion({ msTaken: 1234.6 });
 
-    await flush();
+    await flushEntries();
 
     expect(api.attempts[0].msTaken).toBe(1235);
   });
@@ -51,7 +51,7 @@ describe('flushOutbox', () => {
     answerQuestion({ chosenIndex: 0 });
     enqueueReviewRemoval(QUESTION.id);
 
-    await flush();
+    await flushEntries();
 
     expect(api.reviewItems).toEqual([]);
   });
@@ -59,7 +59,7 @@ describe('flushOutbox', () => {
   test('sends an entry once when two flushes overlap', async () => {
     answerQuestion();
 
-    await Promise.all([flush(), flush()]);
+    await Promise.all([flushEntries(), flushEntries()]);
 
     expect(api.getRequests('POST /attempts')).toHaveLength(1);
   });
@@ -68,7 +68,7 @@ describe('flushOutbox', () => {
     api.failRoute('POST /attempts', new HttpError(status, 'error'));
     answerQuestion();
 
-    await expect(flush()).rejects.toMatchObject({ status });
+    await expect(flushEntries()).rejects.toMatchObject({ status });
 
     expect(countEntries()).toBe(1);
   });
@@ -77,7 +77,7 @@ describe('flushOutbox', () => {
     enqueueReviewAddition('unknown-question', 'lucky');
     answerQuestion();
 
-    await flush();
+    await flushEntries();
 
     expect(api.attempts).toHaveLength(1);
   });
@@ -86,7 +86,7 @@ describe('flushOutbox', () => {
     api.failRoute('PUT /review/{questionId}', new HttpError(404, undefined));
     enqueueReviewAddition(QUESTION.id, 'lucky');
 
-    await expect(flush()).rejects.toMatchObject({ status: 404 });
+    await expect(flushEntries()).rejects.toMatchObject({ status: 404 });
 
     expect(countEntries()).toBe(1);
   });
@@ -124,11 +124,11 @@ describe('scheduleOutboxFlushes', () => {
   });
 
   test('stores an attempt whose first request timed out', async () => {
-    const recover = api.failRoute('POST /attempts', 'hang');
+    const restoreRoute = api.failRoute('POST /attempts', 'hang');
     answerQuestion();
     await jest.advanceTimersByTimeAsync(15_000);
 
-    recover();
+    restoreRoute();
     await jest.advanceTimersByTimeAsync(2_000);
 
     expect(api.attempts).toHaveLength(1);

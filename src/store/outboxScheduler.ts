@@ -24,7 +24,7 @@ export function scheduleOutboxFlushes(session: Session, onSettled: SettledListen
   let failureCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  async function flush(): Promise<void> {
+  async function flushEntries(): Promise<void> {
     if (isFlushing || getEntries(session.user.id).length === 0) {
       return;
     }
@@ -35,20 +35,19 @@ export function scheduleOutboxFlushes(session: Session, onSettled: SettledListen
       failureCount = 0;
     } catch (error) {
       if (!isStopped) {
-        retryTimer = setTimeout(flush, getRetryDelayMs(error, failureCount++));
+        retryTimer = setTimeout(flushEntries, getRetryDelayMs(error, failureCount++));
       }
     } finally {
       isFlushing = false;
     }
   }
 
-  const flushIf = (condition: boolean): unknown => condition && flush();
   const unsubscribers = [
-    useOutboxStore.subscribe(flush),
-    onlineManager.subscribe(flushIf),
-    focusManager.subscribe(flushIf),
+    useOutboxStore.subscribe(flushEntries),
+    onlineManager.subscribe((isOnline) => isOnline && flushEntries()),
+    focusManager.subscribe((isFocused) => isFocused && flushEntries()),
   ];
-  void flush();
+  void flushEntries();
 
   return () => {
     isStopped = true;

@@ -10,7 +10,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Touchable } from '@/components/ui/Touchable';
 import { useOpenChapter } from '@/hooks/useOpenChapter';
-import { formatChapterTitle, getLocalizedTitle } from '@/lib/format';
+import { formatChapterTitle, getLocalizedTitle, joinLabelParts } from '@/lib/format';
 import { useTranslation } from '@/lib/i18n';
 import { useTheme } from '@/lib/theme';
 
@@ -38,7 +38,7 @@ export function ChapterRow({ chapter }: { chapter: Chapter }): ReactElement {
 
   return (
     <Touchable
-      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-label={joinLabelParts(labelParts)}
       onPress={() => openChapter(chapter)}
       style={tw.style(
         'flex-row items-center gap-3 pl-4 pr-3.5',

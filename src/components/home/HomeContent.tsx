@@ -15,7 +15,7 @@ import { StudyList } from '@/components/study/StudyList';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListCell } from '@/components/ui/ListCell';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { findResumeTarget } from '@/domain/chapterRun';
+import { countQuestions, findResumeTarget } from '@/domain/chapterRun';
 import { useQuizLauncher } from '@/hooks/useQuizLauncher';
 import { useTranslation } from '@/lib/i18n';
 import { useTheme } from '@/lib/theme';
@@ -33,7 +33,7 @@ export function HomeContent({ chapters, daily, progress }: HomeContentProps): Re
   const resumeTarget = findResumeTarget(chapters, progress.resume);
   const isDailyHero = daily?.verdict === null;
   const lockedChapterCount = chapters.filter(({ isLocked }) => isLocked).length;
-  const questionCount = chapters.reduce((total, chapter) => total + chapter.questionCount, 0);
+  const questionCount = countQuestions(chapters);
 
   const header = (
     <View style={tw`gap-3 pb-3`}>

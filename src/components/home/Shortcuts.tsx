@@ -13,6 +13,7 @@ import { usePracticeEntries } from '@/hooks/useDaily';
 import { useHasAccess } from '@/hooks/useEntitlement';
 import { usePendingResults } from '@/hooks/usePendingResults';
 import { useReviewCount } from '@/hooks/useReview';
+import { joinLabelParts } from '@/lib/format';
 import { useTranslation, type Translate } from '@/lib/i18n';
 import { useTheme } from '@/lib/theme';
 import type { Tone } from '@/lib/themeTokens';
@@ -70,7 +71,7 @@ function Shortcut({ icon, tone, title, subtitle, isLocked, onPress }: ShortcutPr
   const isNarrow = textSpace === 'narrow';
   return (
     <Card
-      aria-label={[title, subtitle, ...(isLocked ? [t('common.locked')] : [])].join(', ')}
+      aria-label={joinLabelParts([title, subtitle, isLocked && t('common.locked')])}
       onPress={onPress}
       style={tw.style(
         'min-h-17 p-3',

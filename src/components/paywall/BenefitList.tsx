@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconTile } from '@/components/ui/IconTile';
+import { countQuestions } from '@/domain/chapterRun';
 import { useChapters } from '@/hooks/useChapters';
 import { useTranslation } from '@/lib/i18n';
 import { useTheme } from '@/lib/theme';
@@ -22,7 +23,7 @@ export function BenefitList(): ReactElement {
     if (name !== 'chapters' || !chapters) return t(`paywall.benefits.${name}.title`);
     return t('paywall.benefits.chapters.titleWithCounts', {
       chapterCount: chapters.length,
-      questionCount: chapters.reduce((total, chapter) => total + chapter.questionCount, 0),
+      questionCount: countQuestions(chapters),
     });
   }
 

@@ -7,7 +7,7 @@ import { useTranslation } from '@/lib/i18n';
 
 import type { PurchaseProblem } from './purchaseProblem';
 
-const HARMLESS_PROBLEMS: PurchaseProblem[] = ['cancelled', 'nothingToRestore'];
+const INFORMATIONAL_PROBLEMS: PurchaseProblem[] = ['cancelled', 'nothingToRestore'];
 
 interface PurchaseProblemNoticeProps {
   problem: PurchaseProblem;
@@ -20,13 +20,13 @@ export function PurchaseProblemNotice({
 }: PurchaseProblemNoticeProps): ReactElement {
   const { t } = useTranslation();
   const title = t(`paywall.problems.${problem}.title`);
-  const isHarmless = HARMLESS_PROBLEMS.includes(problem);
+  const isInformational = INFORMATIONAL_PROBLEMS.includes(problem);
   // Notice announces only the danger tone.
-  useAnnouncement(isHarmless ? title : undefined);
+  useAnnouncement(isInformational ? title : undefined);
   return (
     <Notice
-      tone={isHarmless ? 'warning' : 'danger'}
-      icon={isHarmless ? 'information-circle' : undefined}
+      tone={isInformational ? 'warning' : 'danger'}
+      icon={isInformational ? 'information-circle' : undefined}
       title={title}
       message={t(`paywall.problems.${problem}.message`)}
       style={style}

@@ -9,7 +9,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { isCarriedOver } from '@/domain/dates';
 import { useNow } from '@/hooks/useNow';
-import { formatDate } from '@/lib/format';
+import { formatDate, joinLabelParts } from '@/lib/format';
 import { useTranslation, type Translate, type Translator } from '@/lib/i18n';
 import { useTheme } from '@/lib/theme';
 
@@ -29,7 +29,7 @@ export function describePracticeEntry(entry: PracticeEntry, { t, locale }: Trans
     describeSolvedMark(entry, t),
     entry.isLocked && t('common.locked'),
   ];
-  return parts.filter(Boolean).join(', ');
+  return joinLabelParts(parts);
 }
 
 interface PracticeEntryContentProps {

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import type { CalendarDay } from '@/domain/studyCalendar';
-import { formatDate } from '@/lib/format';
+import { formatDate, joinLabelParts } from '@/lib/format';
 import { useTranslation } from '@/lib/i18n';
 import { useTheme } from '@/lib/theme';
 import type { ColorToken } from '@/lib/themeTokens';
@@ -52,7 +52,7 @@ function DayMarker({ day }: { day: CalendarDay }): ReactElement {
     <View
       accessible
       role="img"
-      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-label={joinLabelParts(labelParts)}
       style={tw.style(`h-7 w-7 items-center justify-center rounded-full bg-${fill}`, {
         'border-2 border-textPrimary': day.isToday,
       })}

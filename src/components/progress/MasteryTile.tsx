@@ -8,7 +8,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { preventWordBreaks } from '@/domain/lineBreaks';
 import { getMasteryLevel, type MasteryLevel } from '@/domain/mastery';
 import { useOpenChapter } from '@/hooks/useOpenChapter';
-import { formatChapterTitle, getLocalizedTitle } from '@/lib/format';
+import { formatChapterTitle, getLocalizedTitle, joinLabelParts } from '@/lib/format';
 import { useTranslation } from '@/lib/i18n';
 import { useTheme } from '@/lib/theme';
 import type { ColorToken } from '@/lib/themeTokens';
@@ -45,7 +45,7 @@ export function MasteryTile({ chapter }: { chapter: Chapter }): ReactElement {
 
   return (
     <Touchable
-      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-label={joinLabelParts(labelParts)}
       onPress={() => openChapter(chapter)}
       style={tw`min-h-14.5 grow gap-1 rounded-tile border px-2.5 py-1.5 ${className}`}
     >

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-export type TextSpace = 'regular' | 'narrow' | 'minimal';
+type TextSpace = 'regular' | 'narrow' | 'minimal';
 
 /** How much text fits across the screen, given its width and the system's text size. */
 export function useTextSpace(): TextSpace {

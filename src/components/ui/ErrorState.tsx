@@ -16,7 +16,7 @@ const ILLUSTRATIONS = {
   unknown: { color: 'mint', icon: 'alert' },
 } as const;
 
-export type ErrorStateKind = keyof typeof ILLUSTRATIONS;
+type ErrorStateKind = keyof typeof ILLUSTRATIONS;
 
 interface ErrorStateProps {
   kind: ErrorStateKind;
