@@ -52,7 +52,7 @@ class CatalogSection:
         return frozenset(question.id for question in self.questions)
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, eq=False)
 class CatalogChapter:
     id: str
     order: int

@@ -1,8 +1,10 @@
+from functools import lru_cache
+
 from santaku.auth.learner import Learner
 from santaku.content.access import is_chapter_locked
 from santaku.content.catalog import CatalogChapter
 from santaku.content.schemas import Chapter, ChapterDetail, QuestionResult, Section
-from santaku.progress.results import Results, load_latest_answers, load_results
+from santaku.progress.results import Results, Score, load_latest_answers, load_results
 from santaku.progress.resume import find_resume_index
 
 MASTERY_PERCENT = 90
@@ -10,6 +12,12 @@ MASTERY_PERCENT = 90
 
 def summarize_chapter(learner: Learner, chapter: CatalogChapter, results: Results) -> Chapter:
     score = results.get_score(chapter.question_ids)
+    return build_summary(chapter, score, is_chapter_locked(learner, chapter))
+
+
+# Most learners share their score in most chapters, and building 18 models is a tenth of a request.
+@lru_cache(maxsize=2048)
+def build_summary(chapter: CatalogChapter, score: Score, is_locked: bool) -> Chapter:
     question_count = len(chapter.questions)
     return Chapter(
         id=chapter.id,
@@ -17,7 +25,7 @@ def summarize_chapter(learner: Learner, chapter: CatalogChapter, results: Result
         title=chapter.title,
         title_en=chapter.title_en,
         is_free=chapter.is_free,
-        is_locked=is_chapter_locked(learner, chapter),
+        is_locked=is_locked,
         is_mastered=0 < question_count * MASTERY_PERCENT <= score.correct_count * 100,
         question_count=question_count,
         answered_count=score.answered_count,

@@ -2,6 +2,7 @@
 
 from collections.abc import Collection
 from dataclasses import dataclass
+from typing import NamedTuple
 
 from sqlalchemy import any_, bindparam, case, func, select
 
@@ -27,8 +28,7 @@ SELECT_LATEST_ANSWERS = select(
 ).where(IS_OWN_ROW, QuestionProgress.question_id == any_(bindparam("question_ids")))
 
 
-@dataclass(frozen=True)
-class Score:
+class Score(NamedTuple):
     answered_count: int
     correct_count: int
 
