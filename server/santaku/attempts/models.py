@@ -18,7 +18,14 @@ class AttemptRecord(Base):
         CheckConstraint("chosen_index BETWEEN 0 AND 2", name="chosen_index"),
         CheckConstraint("chosen_index IS NOT NULL OR NOT correct", name="timeout_is_wrong"),
         CheckConstraint("ms_taken >= 0", name="ms_taken"),
-        Index(None, "question_id", "user_id"),
+        # Covers the console's answer statistics and the replay for review due dates.
+        Index(
+            None,
+            "question_id",
+            "user_id",
+            "created_at",
+            postgresql_include=["chosen_index", "correct"],
+        ),
     )
 
     user_id: Mapped[UserIdKey]
