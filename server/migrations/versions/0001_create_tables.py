@@ -15,7 +15,6 @@ def upgrade() -> None:
         sa.Column("order", sa.Integer(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("title_en", sa.Text(), nullable=False),
-        sa.Column("version", sa.Integer(), server_default="1", nullable=False),
         sa.Column("is_edited", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("chapters_pkey")),
         sa.UniqueConstraint("order", name=op.f("chapters_order_key")),
@@ -58,6 +57,16 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("users_pkey")),
         sa.UniqueConstraint("email", name=op.f("users_email_key")),
     )
+    op.create_table(
+        "apple_tokens",
+        sa.Column("refresh_token", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("apple_tokens_user_id_fkey"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("refresh_token", name=op.f("apple_tokens_pkey")),
+    )
+    op.create_index(op.f("apple_tokens_user_id_index"), "apple_tokens", ["user_id"], unique=False)
     op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -150,7 +159,6 @@ def upgrade() -> None:
         sa.Column("order", sa.Integer(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("title_en", sa.Text(), nullable=False),
-        sa.Column("version", sa.Integer(), server_default="1", nullable=False),
         sa.Column("is_edited", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.ForeignKeyConstraint(
             ["chapter_id"], ["chapters.id"], name=op.f("sections_chapter_id_fkey")
@@ -333,10 +341,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "id", name=op.f("attempts_pkey")),
     )
     op.create_index(
-        op.f("attempts_question_id_user_id_index"),
+        op.f("attempts_question_id_user_id_created_at_index"),
         "attempts",
-        ["question_id", "user_id"],
+        ["question_id", "user_id", "created_at"],
         unique=False,
+        postgresql_include=["chosen_index", "correct"],
     )
     op.create_table(
         "question_progress",
@@ -417,7 +426,11 @@ def downgrade() -> None:
     op.drop_index(op.f("question_reports_question_id_index"), table_name="question_reports")
     op.drop_table("question_reports")
     op.drop_table("question_progress")
-    op.drop_index(op.f("attempts_question_id_user_id_index"), table_name="attempts")
+    op.drop_index(
+        op.f("attempts_question_id_user_id_created_at_index"),
+        table_name="attempts",
+        postgresql_include=["chosen_index", "correct"],
+    )
     op.drop_table("attempts")
     op.drop_table("questions")
     op.drop_index(op.f("device_tokens_user_id_index"), table_name="device_tokens")
@@ -440,6 +453,8 @@ def downgrade() -> None:
     op.drop_index(op.f("auth_sessions_user_id_index"), table_name="auth_sessions")
     op.drop_index(op.f("auth_sessions_expires_at_index"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
+    op.drop_index(op.f("apple_tokens_user_id_index"), table_name="apple_tokens")
+    op.drop_table("apple_tokens")
     op.drop_table("users")
     op.drop_table("rate_counters")
     op.drop_table("email_codes")
