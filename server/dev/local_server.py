@@ -5,6 +5,7 @@ import socket
 from collections.abc import Callable
 from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
 from threading import Thread
+from typing import Self
 
 JsonHandler = Callable[[str, bytes], tuple[int, object] | None]
 """Maps a path and a body to a status and a JSON value. None closes the connection instead."""
@@ -20,6 +21,13 @@ class LocalServer:
         self._handle_request = handle_request
         self._port = find_free_port()
         self.url = f"http://127.0.0.1:{self._port}"
+
+    def __enter__(self) -> Self:
+        self.start()
+        return self
+
+    def __exit__(self, *exception_details: object) -> None:
+        self.stop()
 
     def start(self) -> None:
         handle_request = self._handle_request

@@ -3,8 +3,20 @@
 from pathlib import Path
 from typing import Literal
 
-from pydantic import EmailStr, Field, HttpUrl, PositiveInt, SecretStr
+import jwt
+from pydantic import (
+    EmailStr,
+    Field,
+    FilePath,
+    HttpUrl,
+    PositiveInt,
+    SecretStr,
+    ValidationInfo,
+    field_validator,
+)
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+from santaku.auth.apple_client import load_private_key
 
 SERVER_DIRECTORY = Path(__file__).parent.parent
 CONTENT_DIRECTORY = SERVER_DIRECTORY / "content"
@@ -34,7 +46,26 @@ class SmtpConfig(BaseSettings):
     mail_from: EmailStr
 
 
-class ReleaseConfig(AppConfig, SmtpConfig):
+class AppleConfig(BaseSettings):
+    apple_team_id: str = ""
+    apple_key_id: str = ""
+    apple_key_file: FilePath | None = None
+
+    @field_validator("apple_key_file")
+    @classmethod
+    def check_apple_key(cls, path: Path | None, info: ValidationInfo) -> Path | None:
+        settings = (info.data["apple_team_id"], info.data["apple_key_id"], path)
+        if any(settings) and not all(settings):
+            raise ValueError("set it together with APPLE_TEAM_ID and APPLE_KEY_ID")
+        if path:
+            try:
+                load_private_key(path)
+            except (OSError, jwt.InvalidKeyError) as error:
+                raise ValueError("expected a readable .p8 key") from error
+        return path
+
+
+class ReleaseConfig(AppConfig, SmtpConfig, AppleConfig):
     model_config = SettingsConfigDict(env_ignore_empty=True)
 
     listen_address: str = "127.0.0.1"

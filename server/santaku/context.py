@@ -6,6 +6,7 @@ from typing import Annotated
 from fastapi import Depends, Request
 from sqlalchemy.ext.asyncio import AsyncEngine
 
+from santaku.auth.apple_client import AppleClient
 from santaku.auth.identity_tokens import IdentityVerifier
 from santaku.auth.mail import MailSender
 from santaku.billing.store import ReceiptVerifier
@@ -25,6 +26,8 @@ class Integrations:
     receipt_verifier: ReceiptVerifier
     push_sender: PushSender | None
     """None when no gateway is configured, which leaves the notification job unscheduled."""
+    apple_client: AppleClient | None = None
+    """None when no key is configured, which leaves Apple sign-ins unrevoked on deletion."""
 
 
 @dataclass(frozen=True)

@@ -8,6 +8,7 @@ from datetime import UTC
 import structlog
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
+from santaku.auth.apple_tokens import revoke_orphaned_tokens
 from santaku.billing.renewals import verify_due_subscriptions
 from santaku.clock import get_system_time
 from santaku.context import AppContext
@@ -33,6 +34,10 @@ async def run_jobs(context: AppContext) -> AsyncIterator[None]:
     options = {"trigger": "interval", "next_run_time": get_system_time()}
     scheduler.add_job(purge_expired_rows, args=[context], hours=1, **options)
     scheduler.add_job(verify_due_subscriptions, args=[context], minutes=1, **options)
+    if apple_client := context.integrations.apple_client:
+        scheduler.add_job(
+            revoke_orphaned_tokens, args=[context, apple_client], minutes=1, **options
+        )
     if sender := context.integrations.push_sender:
         scheduler.add_job(
             send_notifications, args=[sender], seconds=NOTIFICATION_INTERVAL_SECONDS, **options

@@ -8,6 +8,7 @@ from fastapi import FastAPI
 from pydantic import ValidationError
 
 from santaku.app import create_app
+from santaku.auth.apple_client import APPLE_URL, AppleClient, load_private_key
 from santaku.auth.identity_tokens import JwksIdentityVerifier
 from santaku.auth.mail import SmtpMailSender
 from santaku.billing.store import UnavailableReceiptVerifier
@@ -39,6 +40,18 @@ def create_push_sender(config: ReleaseConfig) -> GorushSender | None:
     return GorushSender(client, config.ios_bundle_id)
 
 
+def create_apple_client(config: ReleaseConfig) -> AppleClient | None:
+    if config.apple_key_file is None:
+        return None
+    return AppleClient(
+        httpx.AsyncClient(base_url=APPLE_URL),
+        bundle_id=config.ios_bundle_id,
+        team_id=config.apple_team_id,
+        key_id=config.apple_key_id,
+        private_key=load_private_key(config.apple_key_file),
+    )
+
+
 def create_release_app() -> FastAPI:
     configure_logging()
     config = load_release_config()
@@ -52,6 +65,7 @@ def create_release_app() -> FastAPI:
             ),
             receipt_verifier=UnavailableReceiptVerifier(),
             push_sender=create_push_sender(config),
+            apple_client=create_apple_client(config),
         ),
     )
 

@@ -1,15 +1,19 @@
 from datetime import timedelta
 
+import httpx
+import jwt
 import pytest
 from sqlalchemy import text
 
 from dev.databases import create_temporary_database
 from dev.fakes import FakeIdentityVerifier, FakeMailSender, FakePushSender
 from santaku.app import create_app
+from santaku.auth.apple_client import AppleClient
 from santaku.config import AppConfig
 from santaku.context import Integrations
 from santaku.database import migrate_database
 from santaku.models import metadata
+from tests.support.apple import CREDENTIALS, PRIVATE_KEY, AppleServer
 from tests.support.clock import ManualClock
 from tests.support.content import ContentFactory
 from tests.support.learners import ApiClient, create_learner
@@ -121,3 +125,15 @@ async def subscriber(app, clock):
     subscriber = await create_learner(app)
     await subscriber.grant_access(clock.now + timedelta(days=150))
     return subscriber
+
+
+@pytest.fixture
+def apple_server():
+    with AppleServer() as server:
+        yield server
+
+
+@pytest.fixture
+async def apple_client(apple_server):
+    async with httpx.AsyncClient(base_url=apple_server.url) as client:
+        yield AppleClient(client, private_key=jwt.Key.load(PRIVATE_KEY, "ES256"), **CREDENTIALS)

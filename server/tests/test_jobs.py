@@ -1,4 +1,5 @@
 import asyncio
+from dataclasses import replace
 
 import pytest
 
@@ -48,3 +49,16 @@ async def test_scheduler_verifies_due_subscriptions(context, learner, store, clo
         await store.has_verified.wait()
 
     assert store.verification_count == 2
+
+
+@pytest.mark.parametrize("job_name", ["purge_expired_rows", "revoke_orphaned_tokens"])
+async def test_scheduler_runs_the_job_at_startup(context, apple_client, monkeypatch, job_name):
+    has_run = asyncio.Event()
+
+    async def record_run(*arguments):
+        has_run.set()
+
+    monkeypatch.setattr(f"santaku.jobs.{job_name}", record_run)
+    integrations = replace(context.integrations, apple_client=apple_client)
+    async with run_jobs(replace(context, integrations=integrations)):
+        assert await asyncio.wait_for(has_run.wait(), TIMEOUT_SECONDS)

@@ -1,12 +1,15 @@
 import json
 
 import httpx
+import jwt
 import pytest
+from cryptography.hazmat.primitives.serialization import Encoding, NoEncryption, PrivateFormat
 
 from dev.databases import create_temporary_database
 from dev.processes import RELEASE_SETTINGS, run_release_process
 from santaku.database import migrate_database
-from santaku.main import load_release_config
+from santaku.main import create_apple_client, load_release_config
+from tests.support.apple import PRIVATE_KEY
 from tests.support.sign_in import EMAIL, get_error
 from tests.support.smtp import SmtpServer
 
@@ -43,6 +46,36 @@ def test_google_client_ids_are_separated_by_commas(monkeypatch):
     monkeypatch.setenv("GOOGLE_CLIENT_IDS", "web-client, ios-client")
 
     assert load_release_config().list_google_client_ids() == ["web-client", "ios-client"]
+
+
+@pytest.fixture
+def apple_key_path(release_environment, monkeypatch, tmp_path):
+    path = tmp_path / "AuthKey.p8"
+    path.write_bytes(PRIVATE_KEY.private_bytes(Encoding.PEM, PrivateFormat.PKCS8, NoEncryption()))
+    monkeypatch.setenv("APPLE_TEAM_ID", "TEAM")
+    monkeypatch.setenv("APPLE_KEY_ID", "KEY")
+    monkeypatch.setenv("APPLE_KEY_FILE", str(path))
+    return path
+
+
+@pytest.mark.usefixtures("apple_key_path")
+def test_apple_settings_sign_the_client_secret():
+    client_secret = create_apple_client(load_release_config()).create_client_secret()
+    assert jwt.get_unverified_header(client_secret)["kid"] == "KEY"
+
+
+@pytest.mark.usefixtures("apple_key_path")
+@pytest.mark.parametrize("name", ["APPLE_TEAM_ID", "APPLE_KEY_ID", "APPLE_KEY_FILE"])
+def test_incomplete_apple_settings_are_refused(monkeypatch, name):
+    monkeypatch.delenv(name)
+    with pytest.raises(SystemExit, match=name):
+        load_release_config()
+
+
+def test_apple_key_file_without_a_key_is_refused(apple_key_path):
+    apple_key_path.write_text("not a key")
+    with pytest.raises(SystemExit, match=r"APPLE_KEY_FILE: .*\.p8"):
+        load_release_config()
 
 
 class ReleaseServer(httpx.Client):
@@ -125,3 +158,8 @@ def test_dev_routes_and_cors_are_absent(release_server):
 
     assert response.status_code == 404
     assert "Access-Control-Allow-Origin" not in response.headers
+
+
+def test_forwarded_headers_of_a_local_proxy_are_trusted(release_server):
+    response = release_server.get("/admin/sign-in", headers={"X-Forwarded-Proto": "https"})
+    assert "Secure" in response.headers["Set-Cookie"].split("; ")

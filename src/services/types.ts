@@ -39,7 +39,10 @@ export interface ConnectivityService {
 }
 
 export type IdentityProvider = ProviderSignInRequest['provider'];
-export type IdentityCredential = Pick<ProviderSignInRequest, 'provider' | 'idToken' | 'nonce'>;
+export type IdentityCredential = Pick<
+  ProviderSignInRequest,
+  'provider' | 'idToken' | 'nonce' | 'authorizationCode'
+>;
 
 export interface IdentityService {
   /** The providers that this platform and build support, in display order. */

@@ -34,6 +34,17 @@ class Identity(Base):
     )
 
 
+class AppleToken(Base):
+    """Account deletion clears `user_id`. A job then revokes the token and deletes the row."""
+
+    __tablename__ = "apple_tokens"
+
+    refresh_token: Mapped[str] = mapped_column(primary_key=True)
+    user_id: Mapped[uuid.UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), index=True
+    )
+
+
 class EmailCode(Base):
     """The latest code of an address and purpose. Neither is stored in readable form."""
 

@@ -1,8 +1,9 @@
 from http import HTTPStatus
 
-from fastapi import APIRouter, Request
+from fastapi import APIRouter, BackgroundTasks, Request
 
 from santaku.auth import service
+from santaku.auth.apple_tokens import store_refresh_token
 from santaku.auth.email_codes import RESEND_LIMIT, CodeTarget, get_ip_address, request_code
 from santaku.auth.learner import CurrentLearner
 from santaku.auth.schemas import (
@@ -38,9 +39,15 @@ async def verify_email_code(
 
 @router.post("/oauth")
 async def sign_in_with_provider(
-    context: Context, request: Request, body: ProviderSignInRequest
+    context: Context, request: Request, body: ProviderSignInRequest, tasks: BackgroundTasks
 ) -> Session:
-    return await service.sign_in_by_provider(context, body, get_ip_address(request))
+    session = await service.sign_in_by_provider(context, body, get_ip_address(request))
+    apple_client = context.integrations.apple_client
+    if apple_client and body.provider == "apple" and body.authorization_code:
+        tasks.add_task(
+            store_refresh_token, context, apple_client, session.user.id, body.authorization_code
+        )
+    return session
 
 
 @router.post("/logout", status_code=HTTPStatus.NO_CONTENT)

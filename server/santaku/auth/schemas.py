@@ -36,6 +36,8 @@ class ProviderSignInRequest(SignInRequest):
     id_token: Annotated[str, StringConstraints(max_length=8192)]
     nonce: Annotated[str, StringConstraints(max_length=256)] | None = None
     """The nonce that the app passed to Apple."""
+    authorization_code: Annotated[str, StringConstraints(max_length=1024)] | None = None
+    """Apple's code, which lets the server revoke the sign-in when the account is deleted."""
     email_code: EmailCodeText | None = None
     """The code that the server e-mailed when it answered 409 `email_code_required`."""
 

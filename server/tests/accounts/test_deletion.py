@@ -5,6 +5,7 @@ from sqlalchemy import Text, cast, func, literal_column, select
 
 from dev.fakes import FREE_EMAIL
 from santaku.accounts.service import delete_user
+from santaku.auth.apple_tokens import store_refresh_token
 from santaku.models import metadata
 from santaku.notifications.delivery import send_due_notifications
 from tests.support.clock import TODAY
@@ -35,10 +36,13 @@ async def find_tables_containing(engine, value):
 
 
 @pytest.fixture
-async def active_learner(app, client, email_sign_in, content, context, clock, store, push_sender):
+async def active_learner(
+    app, client, email_sign_in, content, context, clock, store, push_sender, apple_client
+):
     """A learner who has used every feature."""
     question_id = await content.add_daily_question(TODAY)
     learner = build_learner_client(app, await post_id_token(client, "apple", "dev:free"))
+    await store_refresh_token(context, apple_client, learner.user_id, "code")
     await email_sign_in.request_code(FREE_EMAIL)
     await learner.answer(question_id, WRONG_INDEX)
     await learner.post(f"/questions/{question_id}/reports", json={"category": "audio"})

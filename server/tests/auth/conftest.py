@@ -21,10 +21,8 @@ def tls_context(tmp_path, monkeypatch):
 
 @pytest.fixture
 def jwks_server():
-    server = JwksServer()
-    server.start()
-    yield server
-    server.stop()
+    with JwksServer() as server:
+        yield server
 
 
 @pytest.fixture

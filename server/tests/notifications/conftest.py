@@ -9,10 +9,8 @@ from tests.support.clock import TODAY, parse_jst
 
 @pytest.fixture
 def gateway():
-    gateway = FakeGateway()
-    gateway.start()
-    yield gateway
-    gateway.stop()
+    with FakeGateway() as gateway:
+        yield gateway
 
 
 @pytest.fixture

@@ -37,6 +37,12 @@ test('the Apple credential has the nonce that Apple received', async () => {
   expect(credential).toEqual({ provider: 'apple', idToken: 'apple-token', nonce });
 });
 
+test('the Apple credential has the authorization code', async () => {
+  signInAsync.mockResolvedValueOnce({ identityToken: 'apple-token', authorizationCode: 'code' });
+
+  await expect(identity.signIn('apple')).resolves.toMatchObject({ authorizationCode: 'code' });
+});
+
 test('a cancelled Apple dialog gives no credential', async () => {
   signInAsync.mockRejectedValueOnce(Object.assign(new Error(), { code: 'ERR_REQUEST_CANCELED' }));
 

@@ -20,11 +20,12 @@ function requireIdToken(provider: IdentityProvider, idToken: string | null): str
 async function signInWithApple(): Promise<IdentityCredential | null> {
   const nonce = randomUUID();
   try {
-    const { identityToken } = await signInAsync({
+    const { identityToken, authorizationCode } = await signInAsync({
       requestedScopes: [AppleAuthenticationScope.EMAIL],
       nonce,
     });
-    return { provider: 'apple', idToken: requireIdToken('apple', identityToken), nonce };
+    const idToken = requireIdToken('apple', identityToken);
+    return { provider: 'apple', idToken, nonce, authorizationCode };
   } catch (error) {
     if (error instanceof Error && 'code' in error && error.code === 'ERR_REQUEST_CANCELED') {
       return null;

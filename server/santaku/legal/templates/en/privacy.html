@@ -5,7 +5,7 @@
 <h2>What we store, and why</h2>
 <dl>
   <dt>Account</dt>
-  <dd>Your e-mail address, the date you joined, your signed-in sessions and, if you use Apple or Google, the ID that they give us. Used to sign you in. We do not store your name or a password.</dd>
+  <dd>Your e-mail address, the date you joined, your signed-in sessions and, if you use Apple or Google, the ID that they give us. Used to sign you in. We also keep a token from Apple, used only to disconnect Santaku when you delete your account. We do not store your name or a password.</dd>
   <dt>Study record</dt>
   <dd>Each answer with its time, the days you studied, and your review list. Used to show your progress and to schedule reviews. Editors see only totals across learners.</dd>
   <dt>Settings</dt>
