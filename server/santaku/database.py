@@ -15,7 +15,16 @@ from santaku.config import SERVER_DIRECTORY
 
 POOL_SIZE = 10
 POOL_TIMEOUT_SECONDS = 10
-CONNECT_TIMEOUT_SECONDS = 5
+CONNECTION_PARAMETERS = {
+    "connect_timeout": 5,
+    # By default TCP waits from 15 minutes to 2 hours for a host that has stopped answering.
+    "tcp_user_timeout": 10_000,
+    "keepalives_idle": 5,
+    "keepalives_interval": 1,
+    "keepalives_count": 5,
+    # Longer than an editor's write waits for the lock that the largest import holds.
+    "options": "-c statement_timeout=30s",
+}
 
 UserIdKey = Annotated[
     uuid.UUID, mapped_column(ForeignKey("users.id", ondelete="CASCADE"), primary_key=True)
@@ -61,7 +70,7 @@ def create_database_engine(database_url: str, *, autocommit: bool = False) -> As
         pool_timeout=POOL_TIMEOUT_SECONDS,
         # Parameters hold e-mail addresses and tokens, which must stay out of logged errors.
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args=CONNECTION_PARAMETERS,
     )
 
 
