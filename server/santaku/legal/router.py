@@ -9,9 +9,10 @@ from fastapi.templating import Jinja2Templates
 from santaku.context import Context
 from santaku.schemas import Locale
 
+TOKENS_DIRECTORY = Path(__file__).parent.parent / "admin" / "static" / "styles"
 HEADERS = {"Content-Security-Policy": "default-src 'none'; style-src 'unsafe-inline'"}
 
-templates = Jinja2Templates(Path(__file__).parent / "templates")
+templates = Jinja2Templates([Path(__file__).parent / "templates", TOKENS_DIRECTORY])
 router = APIRouter(include_in_schema=False)
 
 

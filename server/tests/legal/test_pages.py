@@ -1,3 +1,5 @@
+import re
+
 import pytest
 
 
@@ -27,3 +29,8 @@ async def test_page_is_public_and_names_the_operator_as_text(client, url, expect
 
 async def test_unknown_language_is_refused(client):
     assert (await client.get("/terms?lang=fr")).status_code == 422
+
+
+async def test_page_defines_every_design_token_that_it_uses(client):
+    page = (await client.get("/terms")).text
+    assert set(re.findall(r"var\((--[\w-]+)\)", page)) <= set(re.findall(r"(--[\w-]+):", page))

@@ -16,7 +16,7 @@
   <meta charset="utf-8">
   <meta name="viewport" content="width=device-width, initial-scale=1">
   <title>{{ text.pages[page] }} | {{ text.product }}</title>
-  <style>{% include "styles.css" %}</style>
+  <style>{% include "tokens.css" %}{% include "styles.css" %}</style>
 </head>
 <body>
   <header>

@@ -1,33 +1,3 @@
-:root {
-  color-scheme: light dark;
-  --background: #f8f7ef;
-  --surface: #ffffff;
-  --border: #e0e1d3;
-  --text-primary: #16241b;
-  --text-secondary: #55635a;
-  --primary-subtle: #e0f2e2;
-  --primary-text: #17663a;
-  --hero-start: #1c7444;
-  --hero-end: #0f4d2f;
-  --hero-overlay: #0a3a23;
-  --on-hero: #ffffff;
-  --accent: #ffc933;
-}
-
-@media (prefers-color-scheme: dark) {
-  :root {
-    --background: #0e1511;
-    --surface: #19231c;
-    --border: #303e34;
-    --text-primary: #f1f4ec;
-    --text-secondary: #a9b7ac;
-    --primary-subtle: #173824;
-    --primary-text: #82dfa5;
-    --hero-start: #1a6a3f;
-    --hero-end: #0f452b;
-  }
-}
-
 body {
   margin: 0;
   background: var(--background);
@@ -48,7 +18,7 @@ nav {
 
 header {
   padding-block: 16px 28px;
-  border-radius: 0 0 24px 24px;
+  border-radius: 0 0 var(--radius-hero) var(--radius-hero);
   background: linear-gradient(135deg, var(--hero-start), var(--hero-end));
   color: var(--on-hero);
 }
@@ -63,7 +33,7 @@ header {
 .brand a,
 nav a {
   padding: 8px 16px;
-  border-radius: 999px;
+  border-radius: var(--radius-full);
   font-size: 14px;
   font-weight: 700;
   line-height: 28px;
@@ -105,14 +75,14 @@ li + li {
 .summary {
   margin-top: 20px;
   padding: 16px;
-  border-radius: 20px;
+  border-radius: var(--radius-card);
   background: var(--primary-subtle);
 }
 
 dl {
   padding: 0 16px 16px;
   border: 1px solid var(--border);
-  border-radius: 20px;
+  border-radius: var(--radius-card);
   background: var(--surface);
 }
 

@@ -1,51 +1,30 @@
-/* The app's design tokens (src/lib/themeTokens.ts). */
-
-@font-face {
-  font-family: Nunito;
-  font-weight: 200 1000;
-  font-display: swap;
-  src: url('../fonts/nunito.woff2') format('woff2');
-}
-
-@font-face {
-  font-family: 'Zen Maru Gothic';
-  font-weight: 400 600;
-  font-display: swap;
-  src: url('../fonts/zen-maru-gothic-500.woff2') format('woff2');
-}
-
-@font-face {
-  font-family: 'Zen Maru Gothic';
-  font-weight: 700 900;
-  font-display: swap;
-  src: url('../fonts/zen-maru-gothic-700.woff2') format('woff2');
-}
+/* The app's design tokens (src/lib/themeTokens.ts), for the console and the public pages. */
 
 :root {
   color-scheme: light dark;
 
-  --background: light-dark(#f8f7ef, #0e1511);
-  --surface: light-dark(#ffffff, #19231c);
-  --surface-muted: light-dark(#eeeee3, #253129);
-  --border: light-dark(#e0e1d3, #303e34);
-  --border-strong: light-dark(#7c887d, #76877a);
-  --text-primary: light-dark(#16241b, #f1f4ec);
-  --text-secondary: light-dark(#55635a, #a9b7ac);
-  --primary: light-dark(#1e7a45, #5fd08a);
-  --on-primary: light-dark(#ffffff, #06240f);
-  --primary-edge: light-dark(#12542e, #33935a);
-  --primary-subtle: light-dark(#e0f2e2, #173824);
-  --primary-text: light-dark(#17663a, #82dfa5);
+  --background: #f8f7ef;
+  --surface: #ffffff;
+  --surface-muted: #eeeee3;
+  --border: #e0e1d3;
+  --border-strong: #7c887d;
+  --text-primary: #16241b;
+  --text-secondary: #55635a;
+  --primary: #1e7a45;
+  --on-primary: #ffffff;
+  --primary-edge: #12542e;
+  --primary-subtle: #e0f2e2;
+  --primary-text: #17663a;
   --accent: #ffc933;
   --accent-edge: #d69a00;
   --on-accent: #12301e;
-  --accent-subtle: light-dark(#fff2c7, #3a300e);
-  --accent-text: light-dark(#7a5000, #ffd866);
-  --danger: light-dark(#c5362b, #ff8d7d);
-  --danger-subtle: light-dark(#fce7e1, #3d1d19);
-  --danger-text: light-dark(#a82a20, #ffa99c);
-  --hero-start: light-dark(#1c7444, #1a6a3f);
-  --hero-end: light-dark(#0f4d2f, #0f452b);
+  --accent-subtle: #fff2c7;
+  --accent-text: #7a5000;
+  --danger: #c5362b;
+  --danger-subtle: #fce7e1;
+  --danger-text: #a82a20;
+  --hero-start: #1c7444;
+  --hero-end: #0f4d2f;
   --hero-overlay: #0a3a23;
   --on-hero: #ffffff;
   --on-hero-secondary: #d3ebda;
@@ -55,4 +34,28 @@
   --radius-hero: 24px;
   --radius-full: 999px;
   --font-family: Nunito, 'Zen Maru Gothic', sans-serif;
+}
+
+@media (prefers-color-scheme: dark) {
+  :root {
+    --background: #0e1511;
+    --surface: #19231c;
+    --surface-muted: #253129;
+    --border: #303e34;
+    --border-strong: #76877a;
+    --text-primary: #f1f4ec;
+    --text-secondary: #a9b7ac;
+    --primary: #5fd08a;
+    --on-primary: #06240f;
+    --primary-edge: #33935a;
+    --primary-subtle: #173824;
+    --primary-text: #82dfa5;
+    --accent-subtle: #3a300e;
+    --accent-text: #ffd866;
+    --danger: #ff8d7d;
+    --danger-subtle: #3d1d19;
+    --danger-text: #ffa99c;
+    --hero-start: #1a6a3f;
+    --hero-end: #0f452b;
+  }
 }
