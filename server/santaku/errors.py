@@ -51,6 +51,11 @@ class NotFoundError(AppError):
     code = "not_found"
 
 
+class QuestionNotFoundError(NotFoundError):
+    def __init__(self, question_id: str | None) -> None:
+        super().__init__(f"Question {question_id!r} does not exist.")
+
+
 class RateLimitedError(AppError):
     status = HTTPStatus.TOO_MANY_REQUESTS
     code = "rate_limited"

@@ -1,7 +1,9 @@
 """Text that editors read, in both languages of the console."""
 
 from dataclasses import dataclass
+from http import HTTPStatus
 
+from santaku.errors import AppError
 from santaku.schemas import Locale
 
 
@@ -25,3 +27,13 @@ class LocalizedText:
             )
 
         return LocalizedText(format_text("ja"), format_text("en"))
+
+
+class LocalizedError(AppError):
+    """Invalid input from an editor, who is shown `reason`."""
+
+    status = HTTPStatus.UNPROCESSABLE_ENTITY
+
+    def __init__(self, reason: LocalizedText) -> None:
+        super().__init__(reason.en)
+        self.reason = reason

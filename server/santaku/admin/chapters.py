@@ -87,9 +87,7 @@ async def store_titles(
         values = {column: titles[f"{column}-{row.id}"] for column in TITLE_COLUMNS}
         if any(value != getattr(row, column) for column, value in values.items()):
             await connection.execute(
-                update(model)
-                .where(model.id == row.id)
-                .values(**values, version=model.version + 1, is_edited=True)
+                update(model).where(model.id == row.id).values(**values, is_edited=True)
             )
 
 

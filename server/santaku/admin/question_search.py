@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from santaku.admin.paging import ResultPage, TableRow, fetch_page
 from santaku.content.models import ChapterRecord, QuestionRecord, QuestionStatus, SectionRecord
-from santaku.errors import NotFoundError
+from santaku.errors import QuestionNotFoundError
 from santaku.schemas import NO_NUL_PATTERN
 
 QueryText = Annotated[
@@ -96,7 +96,7 @@ async def get_question(connection: AsyncConnection, question_id: str) -> TableRo
     result = await connection.execute(SELECT_QUESTIONS.where(QuestionRecord.id == question_id))
     question = result.first()
     if question is None:
-        raise NotFoundError(f"Question {question_id!r} does not exist.")
+        raise QuestionNotFoundError(question_id)
     return question
 
 

@@ -4,7 +4,6 @@ import asyncio
 import hashlib
 import io
 import uuid
-from http import HTTPStatus
 from pathlib import Path
 from typing import Literal
 
@@ -14,8 +13,7 @@ from mutagen import MutagenError
 from mutagen.mp3 import MPEGInfo
 from mutagen.mp4 import MP4, MP4Info
 
-from santaku.errors import AppError
-from santaku.localization import LocalizedText
+from santaku.localization import LocalizedError, LocalizedText
 
 AudioFormat = Literal["mp3", "m4a"]
 
@@ -37,13 +35,8 @@ INVALID_DURATION = LocalizedText(
 )
 
 
-class InvalidAudioError(AppError):
-    status = HTTPStatus.UNPROCESSABLE_ENTITY
+class InvalidAudioError(LocalizedError):
     code = "invalid_audio"
-
-    def __init__(self, reason: LocalizedText) -> None:
-        super().__init__(reason.en)
-        self.reason = reason
 
 
 def validate_audio(data: bytes) -> AudioFormat:

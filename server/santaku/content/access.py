@@ -3,7 +3,7 @@
 from santaku.auth.learner import Learner
 from santaku.content.catalog import CatalogChapter
 from santaku.content.schemas import Question
-from santaku.errors import NotFoundError, SubscriptionRequiredError
+from santaku.errors import NotFoundError, QuestionNotFoundError, SubscriptionRequiredError
 
 
 def is_chapter_locked(learner: Learner, chapter: CatalogChapter) -> bool:
@@ -54,7 +54,7 @@ def find_current_question(learner: Learner, question_id: str) -> Question | None
 
 def require_question(question: Question | None, question_id: str) -> Question:
     if question is None:
-        raise NotFoundError(f"Question {question_id!r} does not exist.")
+        raise QuestionNotFoundError(question_id)
     return question
 
 

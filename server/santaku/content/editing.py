@@ -2,7 +2,6 @@
 
 from collections.abc import Mapping, Sequence
 from datetime import date, datetime
-from http import HTTPStatus
 
 from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncConnection
@@ -17,29 +16,13 @@ from santaku.content.storage import (
     load_locked_snapshot,
     store_questions,
 )
-from santaku.errors import AppError, NotFoundError
+from santaku.errors import QuestionNotFoundError
 
 
-class EditConflictError(AppError):
-    status = HTTPStatus.CONFLICT
-    code = "edit_conflict"
-
-    def __init__(self, current: StoredQuestion, expected_version: int) -> None:
-        super().__init__(
-            f"Question {current.id!r} has version {current.version}, not {expected_version}."
-        )
-        self.current = current
-
-
-def get_stored_question(snapshot: ContentSnapshot, question_id: str | None) -> StoredQuestion:
+def get_stored_question(snapshot: ContentSnapshot, question_id: str) -> StoredQuestion:
     if question_id not in snapshot.questions:
-        raise NotFoundError(f"Question {question_id!r} does not exist.")
+        raise QuestionNotFoundError(question_id)
     return snapshot.questions[question_id]
-
-
-def check_version(current: StoredQuestion, expected_version: int) -> None:
-    if current.version != expected_version:
-        raise EditConflictError(current, expected_version)
 
 
 async def store_changes(connection: AsyncConnection, changes: Sequence[QuestionChange]) -> None:
@@ -63,25 +46,20 @@ async def create_question(
 
 
 async def update_question(
-    connection: AsyncConnection, question: QuestionInput, expected_version: int, now: datetime
+    connection: AsyncConnection, question: QuestionInput, now: datetime
 ) -> None:
     """Replace every input field of the question `question.id`, `publish_date` included."""
     snapshot = await load_locked_snapshot(connection)
-    check_version(get_stored_question(snapshot, question.id), expected_version)
+    if question.id not in snapshot.questions:
+        raise QuestionNotFoundError(question.id)
     await store_changes(connection, plan_changes(snapshot, [question], now))
 
 
 async def set_question_status(
-    connection: AsyncConnection,
-    question_id: str,
-    status: QuestionStatus,
-    expected_version: int,
-    now: datetime,
+    connection: AsyncConnection, question_id: str, status: QuestionStatus, now: datetime
 ) -> None:
     snapshot = await load_locked_snapshot(connection)
-    current = get_stored_question(snapshot, question_id)
-    check_version(current, expected_version)
-    question = current.model_copy(update={"status": status})
+    question = get_stored_question(snapshot, question_id).model_copy(update={"status": status})
     await store_changes(connection, plan_changes(snapshot, [question], now))
 
 
@@ -116,4 +94,4 @@ async def set_question_audio(
         )
     )
     if not result.rowcount:
-        raise NotFoundError(f"Question {question_id!r} does not exist.")
+        raise QuestionNotFoundError(question_id)

@@ -21,8 +21,6 @@ class ContentRevision(Base):
 
 
 class EditableContent:
-    version: Mapped[int] = mapped_column(server_default="1", sort_order=1)
-    """Incremented by every change, so that a form can detect a concurrent edit."""
     is_edited: Mapped[bool] = mapped_column(server_default=false(), sort_order=1)
     """Set by an editor's change. Seeding does not touch such a row."""
 
@@ -86,3 +84,5 @@ class QuestionRecord(EditableContent, Base):
     audio_sentence: Mapped[str | None]
     """What the audio says. The audio is stale when this differs from `full_sentence`."""
     audio_version: Mapped[int] = mapped_column(server_default="0")
+    version: Mapped[int] = mapped_column(server_default="1")
+    """Incremented by every change, so that an import can detect an edit after its preview."""

@@ -122,7 +122,7 @@ async def upsert_titles(
     await connection.execute(
         statement.on_conflict_do_update(
             index_elements=[record.id],
-            set_={"title": new.title, "title_en": new.title_en, "version": record.version + 1},
+            set_={"title": new.title, "title_en": new.title_en},
             where=~record.is_edited
             & (tuple_(record.title, record.title_en) != tuple_(new.title, new.title_en)),
         )

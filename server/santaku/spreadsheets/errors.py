@@ -1,10 +1,8 @@
 """Why a file, a row or a cell was refused, in the editors' languages."""
 
 from dataclasses import dataclass
-from http import HTTPStatus
 
-from santaku.errors import AppError
-from santaku.localization import LocalizedText
+from santaku.localization import LocalizedError, LocalizedText
 from santaku.spreadsheets.limits import MAX_FILE_BYTES, MAX_ROW_COUNT
 
 FILE_TOO_LARGE = LocalizedText(
@@ -92,21 +90,14 @@ EXISTING_QUESTION = LocalizedText(
 )
 
 
-class UnreadableFileError(AppError):
+class UnreadableFileError(LocalizedError):
     """The file as a whole cannot be imported."""
 
-    status = HTTPStatus.UNPROCESSABLE_ENTITY
     code = "unreadable_file"
 
-    def __init__(self, reason: LocalizedText) -> None:
-        super().__init__(reason.en)
-        self.reason = reason
 
-
-class InvalidCellError(Exception):
-    def __init__(self, reason: LocalizedText) -> None:
-        super().__init__(reason.en)
-        self.reason = reason
+class InvalidCellError(LocalizedError):
+    code = "invalid_cell"
 
 
 @dataclass(frozen=True)

@@ -90,7 +90,7 @@ async def test_edited_question_is_kept(seed, engine, clock, learner):
     await seed()
     async with engine.begin() as connection:
         question = build_question(id="01-1-01", grammar_point="編集")
-        await update_question(connection, question, 1, clock.now)
+        await update_question(connection, question, clock.now)
 
     await seed(topic_entries=[build_entry("01-1-01", grammar_point="訂正")])
 

@@ -89,7 +89,7 @@ async def save_question(
         return await render_question_page(page, connection, stored, state)
     try:
         question = question_form.parse_form_values(state.values)
-        await editing.update_question(connection, question, stored.version, page.now)
+        await editing.update_question(connection, question, page.now)
     except InvalidQuestionError as error:
         state = replace(state, errors=question_form.localize_errors(error, page.locale))
         return await render_question_page(page, connection, stored, state)
@@ -103,7 +103,5 @@ async def change_status(
     question_id: ContentId,
     status: Annotated[Literal["published", "archived"], Form()],
 ) -> Response:
-    await lock_content(connection)
-    stored = await get_question(connection, question_id)
-    await editing.set_question_status(connection, question_id, status, stored.version, page.now)
+    await editing.set_question_status(connection, question_id, status, page.now)
     return page.redirect(f"/questions/{question_id}/edit", page.translate(f"question.{status}"))
