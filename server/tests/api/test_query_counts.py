@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy import Engine, event
 
 from tests.support.clock import TODAY
+from tests.support.console import sign_in_editor
 from tests.support.content import WRONG_INDEX
 
 READ_PATHS = [
@@ -17,6 +18,18 @@ READ_PATHS = [
     "/progress",
     "/drills/mixed",
     "/drills/low-accuracy",
+]
+CONSOLE_PATHS = [
+    "/",
+    "/questions",
+    "/questions/question-001/edit",
+    "/chapters",
+    "/chapters/01",
+    "/schedule",
+    f"/schedule/{TODAY}",
+    "/audio",
+    "/reports",
+    "/export/questions.csv",
 ]
 
 
@@ -45,6 +58,22 @@ async def test_query_count_does_not_grow_with_the_rows(subscriber, content, cloc
         query_counts.append(await count_queries(subscriber.get_json(path)))
 
     assert query_counts[0] == query_counts[1]
+
+
+@pytest.mark.parametrize("path", CONSOLE_PATHS)
+async def test_console_query_count_does_not_grow_with_the_rows(app, learner, content, path):
+    editor = await sign_in_editor(app)
+    query_counts = []
+    for days in (range(1), range(1, 6)):
+        for day in days:
+            question_id = await content.add_question(section=day + 1)
+            await content.add_section(chapter=day + 1)
+            await content.add_daily_question(TODAY + timedelta(days=day))
+            await learner.answer(question_id)
+            await learner.post(f"/questions/{question_id}/reports", json={"category": "other"})
+        query_counts.append(await count_queries(editor.get(f"/admin{path}")))
+
+    assert 0 < query_counts[0] == query_counts[1]
 
 
 async def test_upload_takes_two_queries_for_any_batch_size(subscriber, content):

@@ -1,8 +1,11 @@
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, timedelta
+
+import pytest
 
 from santaku.clock import JST
-from tests.support.clock import TODAY
+from tests.support.clock import START_TIME, TODAY, parse_jst
 from tests.support.content import WRONG_INDEX
+from tests.support.learners import create_learner
 
 YESTERDAY = TODAY - timedelta(days=1)
 TOMORROW = TODAY + timedelta(days=1)
@@ -89,3 +92,13 @@ async def test_entry_shows_the_solved_mark(learner, content):
     await learner.answer(await content.add_daily_question(TODAY), mode="daily")
 
     assert await list_practice_field(learner, "verdict") == ["correct"]
+
+
+@pytest.mark.parametrize(("join_time", "entry_count"), [("01-20 23:59", 2), ("01-21 00:00", 1)])
+async def test_join_date_is_the_date_in_japan(app, content, clock, join_time, entry_count):
+    await content.add_daily_question(YESTERDAY)
+    await content.add_daily_question(TODAY)
+    clock.now = parse_jst(join_time).astimezone(UTC)
+    learner = await create_learner(app)
+    clock.now = START_TIME
+    assert len(await learner.get_json("/daily/practice")) == entry_count
