@@ -11,13 +11,7 @@ from santaku.context import AppContext
 from santaku.database import Base
 from santaku.notifications.models import NotificationRecord
 
-EXPIRING_COLUMNS = (
-    AuthSession.expires_at,
-    EmailCode.expires_at,
-    RateCounter.expires_at,
-    EditorSession.expires_at,
-    PendingImport.expires_at,
-)
+EXPIRING_MODELS = (AuthSession, EmailCode, RateCounter, EditorSession, PendingImport)
 # Longer than any date stays current in some time zone.
 NOTIFICATION_RECORD_RETENTION = timedelta(days=3)
 
@@ -33,7 +27,7 @@ async def purge_expired_rows(context: AppContext) -> None:
     now = context.integrations.clock()
     oldest_date = get_jst_date(now - NOTIFICATION_RECORD_RETENTION)
     statements = [
-        *(build_deletion(column.class_, column <= now) for column in EXPIRING_COLUMNS),
+        *(build_deletion(model, model.expires_at <= now) for model in EXPIRING_MODELS),
         build_deletion(NotificationRecord, NotificationRecord.local_date < oldest_date),
     ]
     for statement in statements:

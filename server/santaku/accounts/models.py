@@ -2,7 +2,7 @@ import uuid
 from datetime import datetime, time
 from typing import get_args
 
-from sqlalchemy import CheckConstraint, false, true
+from sqlalchemy import CheckConstraint, Text, false, true
 from sqlalchemy.orm import Mapped, mapped_column
 
 from santaku.accounts.schemas import MAX_TIMER_SECONDS, MIN_TIMER_SECONDS, Language, Theme
@@ -39,7 +39,7 @@ class UserSettings(Base):
     notify_enabled: Mapped[bool] = mapped_column(server_default=false())
     notify_time: Mapped[time] = mapped_column(server_default="07:00")
     timezone: Mapped[str] = mapped_column(server_default="Asia/Tokyo")
-    locale: Mapped[str] = mapped_column(server_default="ja")
+    locale: Mapped[Locale] = mapped_column(Text, server_default="ja")
     language: Mapped[str] = mapped_column(server_default="system")
     theme: Mapped[str] = mapped_column(server_default="system")
     next_notify_at: Mapped[datetime | None] = mapped_column(index=True)
