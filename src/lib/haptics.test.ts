@@ -3,8 +3,6 @@ import { Platform } from 'react-native';
 
 import { playHaptic } from '@/lib/haptics';
 
-jest.mock('expo-haptics');
-
 test('a press uses the system touch feedback on Android, and an impact on iOS', () => {
   playHaptic('press');
 
