@@ -37,6 +37,7 @@ execFileSync(
   ['expo', 'export', ...exportOptions, ...(HAS_BYTECODE ? [] : ['--no-bytecode'])],
   {
     stdio: 'inherit',
+    env: { EXPO_PUBLIC_API_URL: 'https://api.example.com', ...process.env },
   },
 );
 const { fileMetadata } = readJson('metadata.json');
