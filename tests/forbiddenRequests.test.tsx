@@ -4,7 +4,7 @@ import { FREE_ENTITLEMENT } from '../dev/api/fixtures';
 import { HttpError } from '../dev/api/state';
 import { advanceTime, pressButton } from './support/actions';
 import { returnToForeground } from './support/renderApp';
-import { findButton, PAYWALL_HEADING, renderHome, START_TRIAL } from './support/screens';
+import { findButton, findHome, PAYWALL_HEADING, renderHome, START_TRIAL } from './support/screens';
 
 async function openSecondChapter() {
   await pressButton(/^Chapter 2: /);
@@ -65,4 +65,32 @@ test('a 403 on loading questions for a tap opens the Paywall', async () => {
   await pressButton(/Mixed drill/);
 
   expect(await findButton(START_TRIAL)).toBeOnTheScreen();
+});
+
+test('a 403 refreshes the entitlement, and so the locks on Home', async () => {
+  await renderExpiredSubscription();
+  await openSecondChapter();
+
+  await pressButton('Close');
+  await pressButton('Back');
+
+  expect(await findButton(/^Chapter 3: .*Locked$/)).toBeOnTheScreen();
+});
+
+test('a chapter that was refused before a purchase does not reopen as locked', async () => {
+  const { api } = await renderHome({ isSubscribed: true });
+  await openSecondChapter();
+  api.entitlement = FREE_ENTITLEMENT;
+  await returnToForeground();
+  await screen.findByText('Available with Premium');
+  await pressButton('Back');
+  await findButton(/^Chapter 2: .*Locked$/);
+  await openSecondChapter();
+  await pressButton(START_TRIAL);
+  await findHome();
+  api.holdRoute('GET /chapters/{id}');
+
+  await openSecondChapter();
+
+  expect(screen.getByRole('heading', { name: 'Voice' })).toBeOnTheScreen();
 });

@@ -3,10 +3,11 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { endSession, startSession } from '@/store/auth';
 
 import { TODAY } from '../dev/api/fixtures';
-import { advanceTime, enqueueAnswer } from './support/actions';
-import { answerQuestions, CORRECT_CHOICE, renderRun } from './support/quiz';
-import { restartApp, setOnline } from './support/renderApp';
-import { renderHome } from './support/screens';
+import { HttpError } from '../dev/api/state';
+import { advanceTime, enqueueAnswer, pressButton, pullToRefresh } from './support/actions';
+import { answerQuestions, CORRECT_CHOICE, pressAfterLock, renderRun } from './support/quiz';
+import { restartApp, returnToForeground, setOnline } from './support/renderApp';
+import { findButton, findWelcome, renderHome } from './support/screens';
 
 const answerDailyWrongly = (app) =>
   enqueueAnswer(app, { questionId: `daily-${TODAY}`, chosenIndex: 0, mode: 'daily' });
@@ -58,4 +59,50 @@ test("the next account neither sees nor sends the previous account's unsent answ
 
   expect(screen.getByText('Not solved')).toBeOnTheScreen();
   expect(app.api.attempts).toEqual([]);
+});
+
+test('a pull sends the answers that await a retry', async () => {
+  const app = await renderHome();
+  const restoreRoute = app.api.failRoute('POST /attempts');
+  await enqueueAnswer(app);
+  restoreRoute();
+
+  await pullToRefresh();
+  await advanceTime(100);
+
+  expect(screen.getByRole('button', { name: /^Chapter 1: .*1 of 1 correct$/ })).toBeOnTheScreen();
+});
+
+test('a return to the foreground sends the answers that await a retry', async () => {
+  const app = await renderHome();
+  const restoreRoute = app.api.failRoute('POST /attempts');
+  await enqueueAnswer(app);
+  restoreRoute();
+
+  await returnToForeground();
+  await advanceTime(100);
+
+  expect(app.api.attempts).toHaveLength(1);
+});
+
+test('Home shows the answers of a run that was quit', async () => {
+  await renderRun();
+  await answerQuestions([CORRECT_CHOICE]);
+
+  await pressButton('Close');
+  await pressButton('Quit');
+
+  expect(await findButton(/^Chapter 1: .*1 of 1 correct$/)).toBeOnTheScreen();
+});
+
+test('a 401 during a run returns to sign-in and keeps the answer', async () => {
+  const { api } = await renderRun();
+  const restoreRoute = api.failRoute('POST /attempts', new HttpError(401, 'unauthorized'));
+  await pressAfterLock(CORRECT_CHOICE);
+  await findWelcome();
+  restoreRoute();
+
+  await pressButton('Continue with Google');
+
+  expect(await findButton(/^Chapter 1: .*1 of 1 correct$/)).toBeOnTheScreen();
 });

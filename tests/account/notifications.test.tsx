@@ -46,6 +46,12 @@ describe('the prompt', () => {
     expect(queryPrompt()).toBeNull();
   });
 
+  test('offers 07:00', async () => {
+    await renderPrompt();
+
+    expect(screen.getByLabelText('Notification time')).toHaveDisplayValue('07:00');
+  });
+
   test('declining leaves the setting off and the permission unrequested', async () => {
     const { api, services } = await renderPrompt();
 

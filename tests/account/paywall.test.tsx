@@ -3,7 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { FREE_ENTITLEMENT } from '../../dev/api/fixtures';
 import { HttpError } from '../../dev/api/state';
 import { advanceTime, pressButton } from '../support/actions';
-import { PAYWALL_HEADING, renderHome, renderSettings, START_TRIAL } from '../support/screens';
+import {
+  findButton,
+  PAYWALL_HEADING,
+  renderHome,
+  renderSettings,
+  START_TRIAL,
+} from '../support/screens';
 
 const RECEIPT_ROUTE = 'POST /entitlement/receipt';
 
@@ -38,6 +44,25 @@ test('an account that has used its trial is offered only the subscription', asyn
 
   expect(screen.getByRole('button', { name: 'Subscribe' })).toBeOnTheScreen();
   expect(screen.queryByText(/trial|3 days/)).toBeNull();
+});
+
+test('a store account that has used its trial is offered only the subscription', async () => {
+  await renderPaywall(({ services }) => services.billing.purchase({ withTrial: true }));
+
+  expect(screen.getByRole('button', { name: /^Subscribe/ })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: START_TRIAL })).toBeNull();
+});
+
+test('nothing is offered until the entitlement has loaded', async () => {
+  let restoreRoute;
+  await renderPaywall(({ api }) => (restoreRoute = api.failRoute('GET /entitlement')));
+  await findButton('Retry');
+  expect(screen.queryByRole('button', { name: START_TRIAL })).toBeNull();
+
+  restoreRoute();
+  await pressButton('Retry');
+
+  expect(await findButton(START_TRIAL)).toBeOnTheScreen();
 });
 
 test('a purchase returns to the origin, unlocked', async () => {

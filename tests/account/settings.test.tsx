@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { COLORS } from '@/lib/themeTokens';
 
 import { ACTIVE_ENTITLEMENT } from '../../dev/api/fixtures';
-import { pressButton, pressControl } from '../support/actions';
+import { advanceTime, pressButton, pressControl } from '../support/actions';
 import { renderSettings } from '../support/screens';
 
 const renderWithSettings = (settings) =>
@@ -41,6 +41,20 @@ test.each([
 
   expect(api.settings.timerSeconds).toBe(expectedSeconds);
   expect(screen.getByRole('button', { name })).toBeDisabled();
+});
+
+test('changes made during a slow save show at once and reach the server in order', async () => {
+  const { api } = await renderWithSettings({ timerSeconds: 5 });
+  const releaseRoute = api.holdRoute('PUT /settings');
+  await pressButton('One second more');
+  await pressButton('One second more');
+  expect(screen.getByText('7 s')).toBeOnTheScreen();
+  expect(api.getRequests('PUT /settings')).toHaveLength(1);
+
+  releaseRoute();
+  await advanceTime(100);
+
+  expect(api.settings.timerSeconds).toBe(7);
 });
 
 test('choosing Japanese translates the screen', async () => {

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { enqueueAnswer, pressButton } from '../support/actions';
 import { setOnline } from '../support/renderApp';
@@ -22,6 +23,20 @@ test('sign-out warns about unsent answers', async () => {
   await pressButton('Sign out');
 
   expect(screen.getByText('1 answer hasn’t been sent')).toBeOnTheScreen();
+});
+
+test('an offline sign-out succeeds and invalidates the device token', async () => {
+  const app = await renderSettings({
+    arrange: ({ services }) => (services.push.permission = 'granted'),
+  });
+  await waitFor(() => expect(app.services.push.isRegistered).toBe(true));
+  await setOnline(app, false);
+  await pressButton('Sign out');
+
+  await pressButton('Sign out');
+
+  await waitFor(() => expect(app.services.tokenStorage.session).toBeNull());
+  expect(app.services.push.isRegistered).toBe(false);
 });
 
 test('deletion says that the store subscription continues', async () => {
@@ -50,6 +65,18 @@ test('a confirmed deletion returns to Welcome', async () => {
 
   expect(await findWelcome()).toBeOnTheScreen();
   expect(api.getRequests('DELETE /account')).toHaveLength(1);
+});
+
+test('a deletion erases the unsent answers from the phone', async () => {
+  const app = await renderSettings();
+  app.api.failRoute('POST /attempts');
+  await enqueueAnswer(app);
+  await pressButton('Delete account');
+
+  await pressButton('Delete account');
+
+  await findWelcome();
+  expect(await AsyncStorage.getItem('outbox')).not.toContain('chapter-1-question-1');
 });
 
 test('a failed deletion is shown and keeps the session', async () => {

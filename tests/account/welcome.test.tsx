@@ -37,6 +37,15 @@ describe('e-mail sign-in', () => {
     expect(body).toMatchObject({ email: EMAIL, code: '123456' });
   });
 
+  test('the request carries the time zone of the phone', async () => {
+    const { api } = await renderWelcome();
+    await requestCode();
+
+    await enterCode(EMAIL_CODE);
+
+    expect(api.getRequests('POST /auth/email/verify')[0].body.timezone).toBe('Asia/Tokyo');
+  });
+
   test('the code field asks the system for one-time-code autofill', async () => {
     await renderWelcome();
 
@@ -149,6 +158,14 @@ describe('provider sign-in', () => {
     await pressButton('Continue with Google');
 
     expect(await findHome()).toBeOnTheScreen();
+  });
+
+  test('the request carries the time zone of the phone', async () => {
+    const { api } = await renderWelcome();
+
+    await pressButton('Continue with Google');
+
+    expect(api.getRequests('POST /auth/oauth')[0].body.timezone).toBe('Asia/Tokyo');
   });
 
   test('a cancelled dialog shows no error', async () => {

@@ -7,11 +7,6 @@ import { pressButton } from '../support/actions';
 import { CORRECT_CHOICE, pressAfterLock, renderRun, WRONG_CHOICE } from '../support/quiz';
 import { setAppState } from '../support/renderApp';
 
-jest.mock('expo-haptics', () => ({
-  ...jest.requireActual('expo-haptics'),
-  notificationAsync: jest.fn(),
-}));
-
 const getAudioUrl = (number) => `${IN_MEMORY_BASE_URL}/audio/chapter-1-question-${number}.mp3`;
 
 async function renderExplanation(options) {
@@ -27,6 +22,12 @@ describe('content', () => {
     expect(screen.getByLabelText('She has lived in room 1-1.')).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: '現在完了（継続）' })).toBeOnTheScreen();
     expect(screen.getByText('since があるので現在完了を使う。')).toBeOnTheScreen();
+  });
+
+  test('has no source line for a chapter question', async () => {
+    await renderExplanation();
+
+    expect(screen.queryByText(/^Source/)).toBeNull();
   });
 
   test('shows the note of every choice', async () => {

@@ -24,6 +24,18 @@ describe('question', () => {
     expect(screen.getByText('Chapter 1: Tense')).toBeOnTheScreen();
   });
 
+  test('a random run keeps the order of the choices', async () => {
+    await renderRun({ origin: { type: 'chapter', mode: 'random' } });
+
+    const choices = screen.getAllByRole('button', { name: /liv/ });
+
+    expect(choices.map(({ props }) => props.accessibilityLabel)).toEqual([
+      'lives',
+      'has lived',
+      'is living',
+    ]);
+  });
+
   test('a hidden translation appears only in the explanation', async () => {
     await renderRun({ settings: { showTranslation: false } });
     expect(screen.queryByText(TRANSLATION)).toBeNull();

@@ -35,6 +35,17 @@ test('shows the score of this run', async () => {
   expect(screen.getByLabelText('Correct 1 / 2')).toBeOnTheScreen();
 });
 
+test('counts a timeout as answered and wrong', async () => {
+  await renderRun({ settings: { timerSeconds: 3 } });
+  await advanceTime(3000);
+  await pressAfterLock('Next');
+
+  await answerQuestions([CORRECT_CHOICE]);
+
+  expect(screen.getByLabelText('Score 50%')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Time up: .*room 1-1/ })).toBeOnTheScreen();
+});
+
 test('the time used excludes the explanations', async () => {
   await renderRun({ questionIds: ['chapter-1-question-1'] });
   await advanceTime(4000);

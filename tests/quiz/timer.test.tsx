@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { QuestionCard } from '@/components/quiz/QuestionCard';
 
-import { advanceTime, pressButton } from '../support/actions';
+import { advanceTime, pressButton, tapNotification } from '../support/actions';
 import { answerQuestions, CORRECT_CHOICE, renderRun } from '../support/quiz';
-import { setAppState } from '../support/renderApp';
+import { returnToForeground, setAppState } from '../support/renderApp';
 
 jest.mock('@/components/quiz/QuestionCard', () => ({
   QuestionCard: jest.fn(jest.requireActual('@/components/quiz/QuestionCard').QuestionCard),
@@ -105,4 +105,25 @@ test.each([
   await pressButton(CORRECT_CHOICE);
 
   expect(api.attempts).toMatchObject([{ chosenIndex: 1, msTaken: 2500 }]);
+});
+
+test('the countdown pauses under a sheet that a notification opens', async () => {
+  const app = await renderTimedRun();
+  await tapNotification(app, 'archived');
+  await screen.findByText('This question is no longer available');
+
+  await advanceTime(20_000);
+
+  expect(app.api.attempts).toEqual([]);
+});
+
+test('a time limit that loads during a question does not time it out', async () => {
+  const { api } = await renderRun();
+  await advanceTime(6000);
+  api.settings = { ...api.settings, timerSeconds: 3 };
+
+  await returnToForeground();
+  await advanceTime(2000);
+
+  expect(api.attempts).toEqual([]);
 });

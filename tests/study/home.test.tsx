@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { ACTIVE_ENTITLEMENT, TODAY } from '../../dev/api/fixtures';
+import { ACTIVE_ENTITLEMENT, createQuestion, TODAY } from '../../dev/api/fixtures';
 import { advanceTime, pressButton, pullToRefresh } from '../support/actions';
 import { answerQuestions, CORRECT_CHOICE, WRONG_CHOICE } from '../support/quiz';
 import { returnToForeground, setOnline } from '../support/renderApp';
@@ -83,6 +83,25 @@ describe('the daily card', () => {
 
     expect(await findButton(/^Today’s question, Solved/)).toBeVisible();
     expect(app.api.attempts).toEqual([]);
+  });
+
+  test('lowers the practice count while its answer is still unsent', async () => {
+    const app = await renderStudyApp({ isSubscribed: true });
+    await pressButton('Solve it');
+    await setOnline(app, false);
+
+    await answerQuestions([CORRECT_CHOICE]);
+
+    expect(await findButton('Practice collection, 2 to solve')).toBeVisible();
+  });
+
+  test('shows the new day’s question on foreground', async () => {
+    const { api } = await renderStudyApp();
+    api.dailyQuestions.unshift(createQuestion({ sentence: 'She ___ here since January 22.' }));
+
+    await returnToForeground();
+
+    expect(await screen.findByLabelText('She blank here since January 22.')).toBeVisible();
   });
 
   test('opens the explanation once solved', async () => {
@@ -183,13 +202,14 @@ describe('loading', () => {
   test.each([
     ['a pull', pullToRefresh],
     ['a return to the foreground', returnToForeground],
-  ])('%s refreshes the content', async (_name, refresh) => {
+  ])('%s refreshes the content and the access', async (_name, refresh) => {
     const { api } = await renderStudyApp();
     api.entitlement = ACTIVE_ENTITLEMENT;
 
     await refresh();
 
     expect(await findButton(/^Chapter 2: .*Not started$/)).toBeVisible();
+    expect(await findButton('Review, 0 saved')).toBeVisible();
   });
 
   test('a failed pull says so and keeps the content', async () => {
