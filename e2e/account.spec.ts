@@ -1,4 +1,4 @@
-import { getDailyQuestion, getSettings, uploadAttempts } from '@/api/generated';
+import { getDailyQuestion, getSettings } from '@/api/generated';
 
 import { createEmailAddress, getEmailCode } from './support/accounts';
 import {
@@ -8,23 +8,16 @@ import {
   signInWithEmail,
 } from './support/accountScreens';
 import { clickButton } from './support/quiz';
+import { storeAnswers } from './support/study';
 import { expect, test } from './support/test';
 
 /** A subscriber with a changed setting, who has answered today's question wrongly. */
 const ESTABLISHED_ACCOUNT = {
   isSubscribed: true,
   settings: { timerSeconds: 5 },
-  arrange: async ({ token: auth }) => {
-    const { question } = (await getDailyQuestion({ auth })).data;
-    const attempt = {
-      id: crypto.randomUUID(),
-      questionId: question.id,
-      chosenIndex: (question.correctIndex + 1) % 3,
-      msTaken: 2000,
-      mode: 'daily',
-      createdAt: new Date().toISOString(),
-    };
-    await uploadAttempts({ body: { attempts: [attempt] }, auth });
+  arrange: async (session) => {
+    const { question } = (await getDailyQuestion({ auth: session.token })).data;
+    await storeAnswers(session, [question], { isCorrect: false });
   },
 };
 

@@ -1,3 +1,5 @@
+import { openPaywall } from './support/accountScreens';
+import { clickButton } from './support/quiz';
 import { expect, test } from './support/test';
 
 // The fixture hides the handle, so that it is absent from screenshots.
@@ -7,10 +9,10 @@ test('the developer panel selects the test login', async ({ page }) => {
   await page.goto('/');
   await openPanel(page);
   await page.getByRole('radio', { name: 'new' }).click();
-  await page.getByRole('button', { name: 'Close' }).click();
+  await clickButton(page, 'Close');
 
   const signInRequest = page.waitForRequest('**/auth/oauth');
-  await page.getByRole('button', { name: 'Continue with Google' }).click();
+  await clickButton(page, 'Continue with Google');
 
   expect((await signInRequest).postDataJSON().idToken).toBe('dev:new');
 });
@@ -20,7 +22,7 @@ test('the developer panel fires a notification tap', async ({ page, signIn }) =>
   await expect(page.getByText('Study by topic')).toBeVisible();
   await openPanel(page);
 
-  await page.getByRole('button', { name: 'Tap today’s notification' }).click();
+  await clickButton(page, 'Tap today’s notification');
 
   await expect(page.getByText(/^Source: /)).toBeVisible();
 });
@@ -29,10 +31,10 @@ test('the developer panel makes the store decline a purchase', async ({ page, si
   await signIn();
   await openPanel(page);
   await page.getByRole('radio', { name: 'decline' }).click();
-  await page.getByRole('button', { name: 'Close' }).click();
+  await clickButton(page, 'Close');
 
-  await page.getByRole('button', { name: /Voice/ }).click();
-  await page.getByRole('button', { name: 'Start 3-day free trial' }).click();
+  await openPaywall(page);
+  await clickButton(page, 'Start 3-day free trial');
 
   await expect(page.getByText(/payment method/)).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import { signOut } from '@/api/generated';
 
+import { clickButton } from './support/quiz';
 import { expect, test } from './support/test';
 
 test('an unanswered request times out, and Retry loads the screen', async ({ page, signIn }) => {
@@ -9,7 +10,7 @@ test('an unanswered request times out, and Retry loads the screen', async ({ pag
     timeout: 60_000,
   });
 
-  await page.getByRole('button', { name: 'Retry' }).click();
+  await clickButton(page, 'Retry');
 
   await expect(page.getByText('Study by topic')).toBeVisible();
 });

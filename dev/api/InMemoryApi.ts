@@ -30,7 +30,7 @@ export class InMemoryApi extends ApiState {
   isReachable = true;
   readonly requests: RecordedRequest[] = [];
   private readonly failures = new Map<RouteName, Failure>();
-  private readonly gates = new Map<RouteName, Promise<void>>();
+  private readonly delays = new Map<RouteName, Promise<void>>();
 
   /** Fails every request to `route` until the returned function is called. */
   failRoute(route: RouteName, failure: Failure = new HttpError(500, 'internal_error')): () => void {
@@ -40,9 +40,9 @@ export class InMemoryApi extends ApiState {
 
   /** Delays every request to `route` until the returned function is called. */
   holdRoute(route: RouteName): () => void {
-    let release = (): void => undefined;
-    this.gates.set(route, new Promise((resolve) => (release = resolve)));
-    return release;
+    let releaseRoute = (): void => undefined;
+    this.delays.set(route, new Promise((resolve) => (releaseRoute = resolve)));
+    return releaseRoute;
   }
 
   getRequests(route: RouteName): RecordedRequest[] {
@@ -52,7 +52,7 @@ export class InMemoryApi extends ApiState {
   readonly adapter = async (config: InternalAxiosRequestConfig): Promise<AxiosResponse> => {
     const request = parseRequest(config);
     this.requests.push(request);
-    await this.gates.get(request.route);
+    await this.delays.get(request.route);
 
     const failure = this.isReachable ? this.failures.get(request.route) : 'offline';
     if (failure === 'offline') {

@@ -38,14 +38,15 @@ export interface ChapterFixture {
   sections: (Omit<Section, 'questions'> & { questions: Question[] })[];
 }
 
-const countTo = (count: number): number[] => Array.from({ length: count }, (_, index) => index + 1);
+const createOrdinals = (count: number): number[] =>
+  Array.from({ length: count }, (_, index) => index + 1);
 
 /** Question n of chapter c is "chapter-c-question-n": "She ___ in room c-n." */
 function createChapter(order: number, title: string, titleEn: string): ChapterFixture {
   const id = `chapter-${order}`;
-  const sections = countTo(SECTION_COUNT).map((sectionOrder) => {
+  const sections = createOrdinals(SECTION_COUNT).map((sectionOrder) => {
     const sectionId = `${id}-section-${sectionOrder}`;
-    const questions = countTo(QUESTIONS_PER_SECTION).map((questionOrder) => {
+    const questions = createOrdinals(QUESTIONS_PER_SECTION).map((questionOrder) => {
       const number = (sectionOrder - 1) * QUESTIONS_PER_SECTION + questionOrder;
       const sentence = `She ___ in room ${order}-${number}.`;
       return createQuestion({ id: `${id}-question-${number}`, chapterId: id, sectionId, sentence });

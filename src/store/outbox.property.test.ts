@@ -25,22 +25,24 @@ class FaultyServer {
   revokedTokens = new Set();
 
   adapter = async (config) => {
-    const respond = (status, data) => ({ status, data, headers: {}, config });
+    const createResponse = (status, data) => ({ status, data, headers: {}, config });
     const createError = (response) => new AxiosError('failed', 'ERR', config, null, response);
     const token = config.headers.Authorization.replace('Bearer ', '');
     const fault = this.faults.shift();
     if (fault === 'revoke') this.revokedTokens.add(token);
     if (fault === 'dropRequest') throw createError();
-    if (typeof fault === 'number') throw createError(respond(fault, { code: 'error' }));
-    if (this.revokedTokens.has(token)) throw createError(respond(401, { code: 'unauthorized' }));
-    if (config.data?.includes('"invalid"')) throw createError(respond(422, { code: 'invalid' }));
+    if (typeof fault === 'number') throw createError(createResponse(fault, { code: 'error' }));
+    if (this.revokedTokens.has(token))
+      throw createError(createResponse(401, { code: 'unauthorized' }));
+    if (config.data?.includes('"invalid"'))
+      throw createError(createResponse(422, { code: 'invalid' }));
 
-    const data = this.commit(this.logs[token.split(':')[0]], config);
+    const data = this.commitWrites(this.logs[token.split(':')[0]], config);
     if (fault === 'dropResponse') throw createError();
-    return respond(200, data);
+    return createResponse(200, data);
   };
 
-  commit(log, { url, data }) {
+  commitWrites(log, { url, data }) {
     const body = JSON.parse(data ?? '{}');
     if (!body.attempts) {
       // Repeating a review change directly after itself has no second effect.
@@ -73,7 +75,7 @@ class Device {
     startSession({ token: `${accountId}:${++this.sequenceNumber}`, user: { id: accountId } });
   }
 
-  answer({ questionId }) {
+  answerQuestion({ questionId }) {
     const msTaken = ++this.sequenceNumber;
     const question = { id: questionId, correctIndex: 0 };
     enqueueAttempt({ question, chosenIndex: 1, msTaken, mode: 'order' });
@@ -96,7 +98,7 @@ class Device {
   }
 
   /** Keeps only what was on disk at the kill. A request in flight still reaches the server. */
-  async restart() {
+  async restartApp() {
     const session = getSession();
     const storedOutbox = await AsyncStorage.getItem('outbox');
     endSession();
@@ -119,7 +121,9 @@ const createStep = (method, weight, fields = {}) => ({
 });
 
 const stepArbitrary = fc.oneof(
-  createStep('answer', 5, { questionId: fc.constantFrom('a', 'b', 'c', ...REFUSED_QUESTION_IDS) }),
+  createStep('answerQuestion', 5, {
+    questionId: fc.constantFrom('a', 'b', 'c', ...REFUSED_QUESTION_IDS),
+  }),
   createStep('changeReview', 3, {
     questionId: fc.constantFrom('a', 'b'),
     reason: fc.constantFrom('wrong', 'lucky', null),
@@ -131,7 +135,7 @@ const stepArbitrary = fc.oneof(
     tickCount: fc.nat(60),
   }),
   createStep('signIn', 2, { accountId: fc.constantFrom(...ACCOUNT_IDS) }),
-  createStep('restart', 1),
+  createStep('restartApp', 1),
 );
 
 test('every write is stored once, in order and under its own account, whatever fails', async () => {
