@@ -17,6 +17,24 @@ export async function loadFirstChapter({ token }: Session): Promise<ChapterConte
   return { chapterId, questions };
 }
 
+/** The account must have access to every chapter. */
+export async function loadAllQuestions({ token: auth }: Session): Promise<Question[]> {
+  const { data: chapters } = await listChapters({ auth });
+  const responses = await Promise.all(
+    chapters.map(({ id }) => listChapterQuestions({ path: { id }, auth })),
+  );
+  return responses.flatMap(({ data }) => data);
+}
+
+export function findLongestQuestion(
+  questions: Question[],
+  getTexts: (question: Question) => string[],
+): Question {
+  const getLength = (question: Question): number =>
+    Math.max(...getTexts(question).map(({ length }) => length));
+  return questions.reduce((left, right) => (getLength(right) > getLength(left) ? right : left));
+}
+
 export async function clickButton(page: Page, name: string): Promise<void> {
   await page.getByRole('button', { name, exact: true }).click();
 }

@@ -18,12 +18,10 @@ interface SignInOptions {
   arrange?: (session: Session) => Promise<unknown>;
 }
 
-interface Fixtures {
-  /** Signs in through the API and opens the app on Home. */
-  signIn: (options?: SignInOptions) => Promise<Session>;
-}
+/** Signs in through the API and opens the app on Home. */
+export type SignIn = (options?: SignInOptions) => Promise<Session>;
 
-export const test = base.extend<Fixtures>({
+export const test = base.extend<{ signIn: SignIn }>({
   storageState: {
     cookies: [],
     origins: [{ origin: APP_URL, localStorage: [{ name: API_URL_KEY, value: API_URL }] }],
