@@ -7,6 +7,7 @@ import { StartControls } from '@/components/chapter/StartControls';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { applyToChapter } from '@/domain/pendingResults';
 import { useChapter, useChapterQuestions } from '@/hooks/useChapters';
 import { usePendingResults } from '@/hooks/usePendingResults';
@@ -22,14 +23,25 @@ export function ChapterDetailScreen({
   const chapter = usePendingResults(storedChapter, applyToChapter);
   const hasFailed = queries.some((query) => query.isLoadingError || isForbidden(query.error));
   const canStart = !hasFailed && chapter !== undefined && questions.length > 0;
+  const controls = canStart && (
+    <StartControls questions={questions} resumeIndex={chapter.resumeIndex} />
+  );
+  // With large text, pinned controls would leave no room for the sections.
+  const isLargeText = useIsLargeText();
   return (
     <Screen
       hasHero={!hasFailed}
       header={<ScreenHeader onBack={navigation.goBack} />}
-      footer={canStart && <StartControls questions={questions} resumeIndex={chapter.resumeIndex} />}
+      footer={!isLargeText && controls}
     >
       <QueryBoundary queries={queries} skeleton={<ChapterSkeleton chapterId={chapterId} />}>
-        {() => chapter && <ChapterContent chapter={chapter} questions={questions} />}
+        {() =>
+          chapter && (
+            <ChapterContent chapter={chapter} questions={questions}>
+              {isLargeText && controls}
+            </ChapterContent>
+          )
+        }
       </QueryBoundary>
     </Screen>
   );

@@ -18,7 +18,7 @@ export function QuestionExplanationScreen({
       question={question}
       chosenIndex={chosenIndex}
       isPastAnswer
-      footer={
+      reviewControls={
         chosenIndex !== undefined && (
           <ReviewControls
             questionId={question.id}

@@ -39,7 +39,7 @@ export function WelcomeHero(): ReactElement {
         </AppText>
         <MascotTrio
           hasPencil
-          width={isCompact ? 190 : 304}
+          width={isCompact ? 164 : 304}
           style={isCompact ? tw`ml-3 mt-1` : tw`ml-5 mt-5`}
         />
         <View

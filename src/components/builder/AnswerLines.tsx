@@ -1,12 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import Animated, { FadeInDown, LinearTransition } from 'react-native-reanimated';
 
 import { AppText } from '@/components/ui/AppText';
+import { useEntrance } from '@/components/ui/useEntrance';
 import type { BuilderAnswer, Tile } from '@/domain/sentenceBuilder';
 import { useTranslation } from '@/lib/i18n';
 import { useTheme } from '@/lib/theme';
+import { DURATIONS_MS } from '@/lib/themeTokens';
 
 import { useTileMetrics, WordTile } from './WordTile';
+
+const SLIDE = FadeInDown.duration(DURATIONS_MS.selection);
+const REFLOW = LinearTransition.duration(DURATIONS_MS.selection);
 
 interface AnswerLinesProps {
   tiles: readonly Tile[];
@@ -26,6 +32,7 @@ export function AnswerLines({
   const { t } = useTranslation();
   const { rowHeight, gap } = useTileMetrics();
   const [lineCount, setLineCount] = useState(1);
+  const entrance = useEntrance(SLIDE);
   return (
     <View
       role="group"
@@ -49,14 +56,15 @@ export function AnswerLines({
         </View>
       )}
       {tiles.map((tile) => (
-        <WordTile
-          key={tile.id}
-          word={tile.word}
-          appearance={answer?.misplacedTileIds.includes(tile.id) ? 'misplaced' : 'normal'}
-          hint={t('builder.removeHint')}
-          isDisabled={answer !== undefined}
-          onPress={() => onRemove(tile)}
-        />
+        <Animated.View key={tile.id} entering={entrance} layout={REFLOW}>
+          <WordTile
+            word={tile.word}
+            appearance={answer?.misplacedTileIds.includes(tile.id) ? 'misplaced' : 'normal'}
+            hint={t('builder.removeHint')}
+            isDisabled={answer !== undefined}
+            onPress={() => onRemove(tile)}
+          />
+        </Animated.View>
       ))}
     </View>
   );

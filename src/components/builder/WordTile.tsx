@@ -21,7 +21,11 @@ export function useTileMetrics(): (typeof METRICS)['regular'] {
 const APPEARANCES = {
   normal: { face: 'border-border bg-surface', edge: 'border', text: 'textPrimary' },
   misplaced: { face: 'border-danger bg-dangerSubtle', edge: 'danger', text: 'dangerText' },
-  placeholder: { face: 'border-border bg-border', edge: 'border', text: 'transparent' },
+  placeholder: {
+    face: 'border-surfaceMuted bg-surfaceMuted',
+    edge: 'surfaceMuted',
+    text: 'transparent',
+  },
 } as const;
 
 interface WordTileProps {

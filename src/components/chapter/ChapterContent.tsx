@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import type { ChapterDetail, Question } from '@/api/generated';
 import { ChapterHero } from '@/components/chapter/ChapterHero';
@@ -14,14 +14,21 @@ import { useTranslation } from '@/lib/i18n';
 interface ChapterContentProps {
   chapter: ChapterDetail;
   questions: Question[];
+  /** Rendered above the sections. */
+  children?: ReactNode;
 }
 
-export function ChapterContent({ chapter, questions }: ChapterContentProps): ReactElement {
+export function ChapterContent({
+  chapter,
+  questions,
+  children,
+}: ChapterContentProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const startQuiz = useStartQuiz();
   return (
     <HeroScrollView hero={<ChapterHero chapter={chapter} />}>
+      {children}
       {chapter.sections.map((section) => {
         const sectionQuestions = questions.filter(({ sectionId }) => sectionId === section.id);
         return (

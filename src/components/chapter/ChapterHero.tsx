@@ -15,6 +15,9 @@ import { getLocalizedTitle } from '@/lib/format';
 import { useTranslation } from '@/lib/i18n';
 import { useTheme } from '@/lib/theme';
 
+/** A longer title would take more than two lines at the larger size. */
+const MAX_LARGE_TITLE_LENGTH = 24;
+
 /** Without `chapter`, only the back button shows. */
 export function ChapterHero({ chapter }: { chapter: Chapter | undefined }): ReactElement {
   const { tw } = useTheme();
@@ -41,14 +44,16 @@ function ChapterSummary({ chapter }: { chapter: Chapter }): ReactElement {
   const isNarrow = useTextSpace() !== 'regular';
   const { order, questionCount, answeredCount, correctCount } = chapter;
   const hasAnswers = answeredCount > 0;
+  const title = getLocalizedTitle(chapter, locale);
+  const isTitleLarge = !isNarrow && title.length <= MAX_LARGE_TITLE_LENGTH;
   return (
     <>
       <View style={tw`flex-1 gap-0.5`}>
         <AppText variant="label" color="onHeroSecondary">
           {t('common.chapterNumber', { order })}
         </AppText>
-        <AppText role="heading" variant={isNarrow ? 'title2' : 'title1'} color="onHero">
-          {preventWordBreaks(getLocalizedTitle(chapter, locale))}
+        <AppText role="heading" variant={isTitleLarge ? 'title1' : 'title2'} color="onHero">
+          {preventWordBreaks(title)}
         </AppText>
         <AppText variant="note" color="onHeroSecondary">
           {hasAnswers

@@ -36,7 +36,7 @@ export function SectionCard({ chapterOrder, section, onPress }: SectionCardProps
           {sectionNumber}
         </AppText>
         <View style={tw.style('flex-1', { 'flex-row items-baseline gap-2': !isNarrow })}>
-          <AppText variant="headline" style={tw`shrink grow`}>
+          <AppText variant="headline" style={!isNarrow && tw`flex-1`}>
             {title}
           </AppText>
           <CorrectCount counts={counts} />

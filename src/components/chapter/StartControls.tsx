@@ -38,7 +38,7 @@ export function StartControls({ questions, resumeIndex }: StartControlsProps): R
 
   return (
     <>
-      <View style={tw`flex-row items-center gap-4`}>
+      <View style={tw`flex-row flex-wrap items-center gap-x-4 gap-y-1`}>
         <AppText variant="label" color="textSecondary">
           {t('chapter.countPicker.label')}
         </AppText>
@@ -47,7 +47,7 @@ export function StartControls({ questions, resumeIndex }: StartControlsProps): R
           options={options}
           value={runLength}
           onValueChange={setRunLength}
-          style={tw`flex-1`}
+          style={tw`min-w-48 flex-1`}
         />
       </View>
       <AppText variant="caption" color="textSecondary" style={tw`-my-1 pr-2 text-right`}>

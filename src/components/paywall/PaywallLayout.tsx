@@ -1,15 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { LegalLinks } from '@/components/legal/LegalLinks';
 import { HeroScrollView } from '@/components/ui/HeroScrollView';
 import { Screen } from '@/components/ui/Screen';
 import { useIsCompactScreen } from '@/components/ui/useIsCompactScreen';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 
 import { BenefitList } from './BenefitList';
-
-/** Above it, a pinned footer would leave no room for the price. */
-const MAX_PINNED_FOOTER_FONT_SCALE = 1.3;
 
 interface PaywallLayoutProps {
   hero: ReactNode;
@@ -22,7 +19,8 @@ interface PaywallLayoutProps {
 export function PaywallLayout({ hero, card, children }: PaywallLayoutProps): ReactElement {
   // A short screen shows the card first, so that the price is visible beside the purchase button.
   const isCardFirst = useIsCompactScreen();
-  const isFooterPinned = useWindowDimensions().fontScale <= MAX_PINNED_FOOTER_FONT_SCALE;
+  // With large text, a pinned footer would leave no room for the price.
+  const isFooterPinned = !useIsLargeText();
   const footer = (
     <>
       {children}

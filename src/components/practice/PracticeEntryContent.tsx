@@ -96,13 +96,19 @@ function DateTile({ entry: { date, isToday } }: { entry: PracticeEntry }): React
         isToday ? 'bg-accent' : 'bg-surfaceMuted',
       )}
     >
-      <AppText variant="title2" color={isToday ? 'onAccent' : 'textPrimary'} isNumeric>
+      <AppText
+        variant="title2"
+        color={isToday ? 'onAccent' : 'textPrimary'}
+        isNumeric
+        maxFontSizeMultiplier={1.2}
+      >
         {formatDate(date, 'day', locale)}
       </AppText>
       <AppText
         variant="caption"
         weight="bold"
         color={isToday ? 'onAccent' : 'textSecondary'}
+        maxFontSizeMultiplier={1.2}
         style={tw`-mt-1`}
       >
         {isToday && !isCarriedOver(date, now)

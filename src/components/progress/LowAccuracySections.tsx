@@ -11,6 +11,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { getScorePercent } from '@/domain/score';
 import { useOpenChapter } from '@/hooks/useOpenChapter';
 import type { QuizLauncher } from '@/hooks/useQuizLauncher';
@@ -70,6 +71,7 @@ function SectionRow({ section }: { section: SectionAccuracy }): ReactElement {
   const { tw } = useTheme();
   const { t, locale } = useTranslation();
   const openChapter = useOpenChapter();
+  const isLargeText = useIsLargeText();
   const percent = getScorePercent(section.correctCount, section.answeredCount);
   const chapterNumber = t('common.chapterNumber', { order: section.chapterOrder });
   const title = getLocalizedTitle(section, locale);
@@ -85,7 +87,7 @@ function SectionRow({ section }: { section: SectionAccuracy }): ReactElement {
         </AppText>
         <AppText variant="label">{title}</AppText>
       </View>
-      <ProgressBar fraction={percent / 100} color="danger" style={tw`w-1/4`} />
+      {!isLargeText && <ProgressBar fraction={percent / 100} color="danger" style={tw`w-1/4`} />}
       <AppText variant="label" weight="heavy" isNumeric style={tw`min-w-8 text-right`}>
         {`${percent}%`}
       </AppText>

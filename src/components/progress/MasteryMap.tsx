@@ -8,12 +8,16 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useTranslation } from '@/lib/i18n';
 import { useTheme } from '@/lib/theme';
 
-const COLUMN_WIDTHS = { regular: 'w-[33.3%]', narrow: 'w-[49.9%]', minimal: 'w-full' };
+/** English titles are too long for three columns. */
+const COLUMN_WIDTHS = {
+  ja: { regular: 'w-[33.3%]', narrow: 'w-[49.9%]', minimal: 'w-full' },
+  en: { regular: 'w-[49.9%]', narrow: 'w-[49.9%]', minimal: 'w-full' },
+};
 
 export function MasteryMap({ chapters }: { chapters: Chapter[] }): ReactElement {
   const { tw } = useTheme();
-  const { t } = useTranslation();
-  const columnWidth = COLUMN_WIDTHS[useTextSpace()];
+  const { t, locale } = useTranslation();
+  const columnWidth = COLUMN_WIDTHS[locale][useTextSpace()];
   return (
     <>
       <SectionHeader title={t('progress.mastery.title')} detail={t('progress.mastery.detail')} />

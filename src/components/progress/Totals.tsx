@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { Chapter, Progress } from '@/api/generated';
 import { Card } from '@/components/ui/Card';
 import { Statistic } from '@/components/ui/Statistic';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { getScorePercent } from '@/domain/score';
 import { formatNumber } from '@/lib/format';
 import { useTranslation } from '@/lib/i18n';
@@ -20,6 +21,7 @@ export function Totals({
 }: TotalsProps): ReactElement {
   const { tw } = useTheme();
   const { t, locale } = useTranslation();
+  const isRow = !useIsLargeText();
   const statistics = [
     {
       label: t('progress.totals.answered'),
@@ -34,9 +36,9 @@ export function Totals({
     },
   ];
   return (
-    <View style={tw`flex-row gap-2`}>
+    <View style={tw.style('gap-2', { 'flex-row': isRow })}>
       {statistics.map((statistic) => (
-        <Card key={statistic.label} style={tw`flex-1 px-1 py-2.5`}>
+        <Card key={statistic.label} style={tw.style('px-1 py-2.5', { 'flex-1': isRow })}>
           <Statistic {...statistic} />
         </Card>
       ))}

@@ -87,6 +87,21 @@ export function SentenceText({
     );
   }
 
+  function renderLine(line: string, index: number): ReactElement {
+    const words = splitWords(line).map(renderWord);
+    const rowStyle = [
+      tw.style('max-w-full flex-row flex-wrap items-center', { 'justify-center': isCentered }),
+      { columnGap: TEXT_VARIANTS[variant].fontSize * fontScale * WORD_GAP_EM },
+    ];
+    return (
+      <View key={index} aria-hidden style={rowStyle}>
+        {words.slice(0, -2)}
+        {/* The last two words wrap together, so that no word is left alone on the last line. */}
+        <View style={rowStyle}>{words.slice(-2)}</View>
+      </View>
+    );
+  }
+
   const [textBeforeBlank, textAfterBlank] = sentence.split(BLANK);
   return (
     <View
@@ -105,18 +120,7 @@ export function SentenceText({
           {textAfterBlank}
         </AppText>
       ) : (
-        splitDialogue(sentence).map((line, index) => (
-          <View
-            key={index}
-            aria-hidden
-            style={[
-              tw.style('flex-row flex-wrap items-center', { 'justify-center': isCentered }),
-              { columnGap: TEXT_VARIANTS[variant].fontSize * fontScale * WORD_GAP_EM },
-            ]}
-          >
-            {splitWords(line).map(renderWord)}
-          </View>
-        ))
+        splitDialogue(sentence).map(renderLine)
       )}
     </View>
   );

@@ -27,7 +27,7 @@ export function ChoiceNoteRow({
 
   return (
     <View
-      style={tw.style('min-h-15 flex-row items-center gap-3 px-4 py-2', {
+      style={tw.style('min-h-15 flex-row items-center gap-2.5 px-3 py-2', {
         'bg-primarySubtle': isCorrect,
       })}
     >

@@ -10,16 +10,16 @@ const STAGGER_MS = 45;
 
 /** Positions are percentages of the parent, clear of the ring in its center. */
 const PIECES = [
-  { left: 3, top: 22, rotation: 25, color: gold },
-  { left: 73, top: 4, rotation: 20, color: coral },
-  { left: 21, top: 12, rotation: 50, color: white },
-  { left: 88, top: 7, rotation: 70, color: mint },
-  { left: 15, top: 42, rotation: -30, color: mint },
-  { left: 81, top: 16, rotation: -20, color: gold },
-  { left: 3, top: 62, rotation: 55, color: coral },
-  { left: 94, top: 30, rotation: 35, color: white },
-  { left: 9, top: 2, rotation: -50, color: coral },
-  { left: 83, top: 48, rotation: -60, color: mint },
+  { left: 3, top: 26, rotation: 25, color: gold },
+  { left: 75, top: 2, rotation: 20, color: coral },
+  { left: 21, top: 8, rotation: 50, color: white },
+  { left: 91, top: 4, rotation: 70, color: mint },
+  { left: 16, top: 52, rotation: -30, color: mint },
+  { left: 83, top: 28, rotation: -20, color: gold },
+  { left: 4, top: 74, rotation: 55, color: coral },
+  { left: 95, top: 44, rotation: 35, color: white },
+  { left: 9, top: 0, rotation: -50, color: coral },
+  { left: 80, top: 64, rotation: -60, color: mint },
 ];
 
 export function Confetti(): ReactElement | null {

@@ -30,16 +30,14 @@ export function ExplanationPhase({
       {...viewProps}
       chosenIndex={chosenIndex}
       verdictDetail={t(`quiz.verdictDetail.${verdict}`, { seconds })}
-      footer={
-        <>
-          <ReviewControls
-            questionId={viewProps.question.id}
-            isCorrect={verdict === 'correct'}
-            isReviewRun={isReviewRun}
-          />
-          <NextButton onPress={onNext} />
-        </>
+      reviewControls={
+        <ReviewControls
+          questionId={viewProps.question.id}
+          isCorrect={verdict === 'correct'}
+          isReviewRun={isReviewRun}
+        />
       }
+      nextButton={<NextButton onPress={onNext} />}
     />
   );
 }

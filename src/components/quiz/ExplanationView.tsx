@@ -16,13 +16,16 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { Sheet } from '@/components/ui/Sheet';
 import { Snackbar } from '@/components/ui/Snackbar';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { getChoiceVerdict } from '@/domain/quiz';
 import { useTranslation } from '@/lib/i18n';
 import { useTheme } from '@/lib/theme';
 
 interface ExplanationViewProps {
   header: ReactNode;
-  footer?: ReactNode;
+  /** Pinned above `nextButton`, unless large text needs the space. */
+  reviewControls?: ReactNode;
+  nextButton?: ReactNode;
   question: Question;
   /** Null is a timeout. Without it there is no verdict. */
   chosenIndex?: number | null;
@@ -33,7 +36,8 @@ interface ExplanationViewProps {
 
 export function ExplanationView({
   header,
-  footer,
+  reviewControls,
+  nextButton,
   question,
   chosenIndex,
   verdictDetail,
@@ -46,6 +50,14 @@ export function ExplanationView({
   const [reportDraft, setReportDraft] = useState<ReportDraft>({});
   const verdict =
     chosenIndex === undefined ? undefined : getChoiceVerdict(chosenIndex, question.correctIndex);
+  const isLargeText = useIsLargeText();
+  const pinnedControls = !isLargeText && reviewControls;
+  const footer = (pinnedControls || nextButton) && (
+    <>
+      {pinnedControls}
+      {nextButton}
+    </>
+  );
 
   function handleReportSent(): void {
     setReportDraft({});
@@ -83,6 +95,7 @@ export function ExplanationView({
             />
           ))}
         </ListGroup>
+        {isLargeText && reviewControls}
         <Button
           variant="textMuted"
           icon="flag-outline"

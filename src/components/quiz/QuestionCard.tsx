@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { Question } from '@/api/generated';
 import { SentenceText } from '@/components/question/SentenceText';
-import { AppText } from '@/components/ui/AppText';
+import { TranslationText } from '@/components/question/TranslationText';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { useTranslation } from '@/lib/i18n';
@@ -47,14 +47,11 @@ export function QuestionCard({
           isCentered
         />
         {isTranslationVisible && (
-          <AppText
+          <TranslationText
+            text={question.translationJa}
             variant={isCompact ? 'note' : 'body'}
-            language="ja"
-            color="textSecondary"
-            style={tw`text-center`}
-          >
-            {question.translationJa}
-          </AppText>
+            isCentered
+          />
         )}
       </View>
       {chapterTitle && <Chip label={chapterTitle} />}

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Question } from '@/api/generated';
 import { ChoiceButton } from '@/components/quiz/ChoiceButton';
@@ -11,14 +11,12 @@ import { useInputLock } from '@/components/quiz/useInputLock';
 import { useStopwatch } from '@/components/quiz/useStopwatch';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
-import { useIsLargeText } from '@/components/ui/useIsLargeText';
+import { useIsCompactScreen } from '@/components/ui/useIsCompactScreen';
 import { createChoiceAnswer, type ChoiceAnswer } from '@/domain/quizSession';
 import { useSettings } from '@/hooks/useSettings';
 import { useTheme } from '@/lib/theme';
 
 const CHOICE_LOCK_MS = 300;
-/** Below this window height, smaller type keeps the choices visible without scrolling. */
-const COMPACT_HEIGHT = 720;
 
 interface QuestionPhaseProps {
   header: ReactNode;
@@ -37,8 +35,7 @@ export function QuestionPhase({
   const { showTranslation, timerSeconds } = useSettings();
   const stopwatch = useStopwatch();
   const isLocked = useInputLock(CHOICE_LOCK_MS);
-  const isLargeText = useIsLargeText();
-  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT || isLargeText;
+  const isCompact = useIsCompactScreen();
   // Settings that load later must not time out a question that is already being read.
   const [limitMs] = useState(timerSeconds === null ? null : timerSeconds * 1000);
 

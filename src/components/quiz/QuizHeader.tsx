@@ -29,7 +29,7 @@ export function QuizHeader({ session: { origin, run }, onClose }: QuizHeaderProp
   const { publishDate } = getCurrentItem(run);
   return (
     <RunHeader onClose={onClose}>
-      <AppText role="heading" variant="headline" style={tw`flex-1`}>
+      <AppText role="heading" variant="headline" maxFontSizeMultiplier={1.3} style={tw`flex-1`}>
         {t(origin.isToday ? 'common.dailyQuestion' : 'quiz.pastDailyQuestion')}
       </AppText>
       {publishDate && (

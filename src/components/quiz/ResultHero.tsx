@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { HeroHeader } from '@/components/ui/HeroHeader';
 import { ScoreRing } from '@/components/ui/ScoreRing';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { useIsCompactScreen } from '@/components/ui/useIsCompactScreen';
 import { getScoreLevel, type Score } from '@/domain/score';
 import { useTranslation } from '@/lib/i18n';
 import { useTheme } from '@/lib/theme';
@@ -19,6 +20,7 @@ interface ResultHeroProps {
 export function ResultHero({ title, score }: ResultHeroProps): ReactElement {
   const { tw } = useTheme();
   const { t } = useTranslation();
+  const isCompact = useIsCompactScreen();
   const level = getScoreLevel(score);
   const isCelebrated = level === 'perfect' || level === 'high';
   const headline = t(`quiz.result.headlines.${level}`);
@@ -27,12 +29,14 @@ export function ResultHero({ title, score }: ResultHeroProps): ReactElement {
   return (
     <HeroHeader style={tw`rounded-b-none pb-10`}>
       <View style={tw`items-center gap-2 pt-2`}>
-        {isCelebrated && <Confetti />}
         <AppText variant="label" color="onHeroSecondary" style={tw`text-center`}>
           {title}
         </AppText>
-        <ScoreRing percent={score.percent} size="large" />
-        <View style={tw`-mt-1 flex-row items-end self-stretch px-1`}>
+        <View style={tw`items-center self-stretch`}>
+          {isCelebrated && <Confetti />}
+          <ScoreRing percent={score.percent} size={isCompact ? 'medium' : 'large'} />
+        </View>
+        <View style={tw`flex-row items-end self-stretch px-1 ${isCompact ? '-mt-5' : '-mt-1'}`}>
           <Mascot
             height={66}
             color="mint"
@@ -46,6 +50,7 @@ export function ResultHero({ title, score }: ResultHeroProps): ReactElement {
             color="onHero"
             numberOfLines={1}
             adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.2}
             style={tw`flex-1 pb-5 text-center text-[26px]`}
           >
             {headline}

@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Switch } from '@/components/ui/Switch';
 import { useIsLargeText } from '@/components/ui/useIsLargeText';
+import { useIsNarrowScreen } from '@/components/ui/useIsNarrowScreen';
 import type { ReviewReason } from '@/domain/outbox';
 import { useReviewReason } from '@/hooks/useReview';
 import { useTranslation } from '@/lib/i18n';
@@ -28,6 +29,7 @@ export function ReviewControls({
   const [removedReason, setRemovedReason] = useState<ReviewReason | null>(null);
   const isStored = reason !== null;
   const isSingleRow = !useIsLargeText();
+  const isNarrow = useIsNarrowScreen();
   const rowStyle = isSingleRow
     ? tw`-mt-1 min-h-11 flex-row items-center justify-between gap-2`
     : tw`items-start gap-1`;
@@ -42,6 +44,7 @@ export function ReviewControls({
   }
 
   if (isReviewRun && isCorrect) {
+    const icon = isStored ? 'remove-circle' : 'arrow-undo';
     return (
       <View style={rowStyle}>
         <AppText
@@ -54,7 +57,7 @@ export function ReviewControls({
         </AppText>
         <Button
           variant="tonal"
-          icon={isStored ? 'remove-circle' : 'arrow-undo'}
+          icon={isNarrow ? undefined : icon}
           label={t(isStored ? 'quiz.review.remove' : 'common.undo')}
           onPress={isStored ? removeItem : restoreItem}
         />
@@ -82,10 +85,10 @@ export function ReviewControls({
       {!isStored && isCorrect && (
         <Button
           variant="tonalWarning"
-          icon="dice"
+          icon={isNarrow ? undefined : 'dice'}
           label={t('quiz.review.addLucky')}
           onPress={() => enqueueReviewAddition(questionId, 'lucky')}
-          style={tw`shrink py-0.5`}
+          style={isSingleRow && tw`max-w-3/5 px-2.5 py-0.5`}
         />
       )}
     </View>

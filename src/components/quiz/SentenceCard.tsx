@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { Question } from '@/api/generated';
 import { SentenceText } from '@/components/question/SentenceText';
+import { TranslationText } from '@/components/question/TranslationText';
 import { AudioButton } from '@/components/quiz/AudioButton';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -35,9 +36,7 @@ export function SentenceCard({ question, chapterTitle }: SentenceCardProps): Rea
         />
         <AudioButton status={audio.status} onPress={audio.replay} />
       </View>
-      <AppText variant="label" weight="regular" language="ja" color="textSecondary">
-        {question.translationJa}
-      </AppText>
+      <TranslationText text={question.translationJa} variant="label" />
       {chapterTitle && <Footnote icon="book-outline" text={chapterTitle} />}
       {question.source && (
         <Footnote

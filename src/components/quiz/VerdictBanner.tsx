@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Mascot } from '@/components/mascots/Mascot';
 import { VERDICT_TONES, VerdictHeading } from '@/components/quiz/VerdictHeading';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { useTheme } from '@/lib/theme';
 
 const MASCOTS = {
@@ -14,6 +15,7 @@ const MASCOTS = {
 /** The tinted top of an explanation. The next card overlaps it and hides the mascot's feet. */
 export function VerdictBanner(props: ComponentProps<typeof VerdictHeading>): ReactElement {
   const { tw } = useTheme();
+  const isLargeText = useIsLargeText();
   const { background } = VERDICT_TONES[props.verdict];
   return (
     <View style={tw`-mx-5 -mb-17 flex-row px-5 pb-14 bg-${background}`}>
@@ -22,11 +24,13 @@ export function VerdictBanner(props: ComponentProps<typeof VerdictHeading>): Rea
       <View style={tw`flex-1 flex-row pb-3.5 pt-2`}>
         <VerdictHeading {...props} />
       </View>
-      <Mascot
-        {...MASCOTS[props.verdict]}
-        height={84}
-        style={tw`-mb-5 self-end ${props.verdict === 'timeout' ? 'mr-5' : '-mr-1'}`}
-      />
+      {!isLargeText && (
+        <Mascot
+          {...MASCOTS[props.verdict]}
+          height={84}
+          style={tw`-mb-5 self-end ${props.verdict === 'timeout' ? 'mr-5' : '-mr-1'}`}
+        />
+      )}
     </View>
   );
 }

@@ -76,6 +76,7 @@ export function VerdictHeading({
           color={color}
           numberOfLines={1}
           adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.4}
         >
           {title}
         </AppText>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import type { ReviewGroupRow } from '@/domain/reviewList';
 import { formatChapterTitle } from '@/lib/format';
 import { useTranslation } from '@/lib/i18n';
@@ -20,11 +21,14 @@ export function ReviewGroupHeader({
   const { tw } = useTheme();
   const translator = useTranslation();
   const { t } = translator;
+  const isRow = !useIsLargeText();
   const title = chapter ? formatChapterTitle(chapter, translator) : t('review.dailyGroup');
   const actionLabel = t(chapter ? 'review.solveChapter' : 'review.solveDaily');
   return (
-    <View style={tw`flex-row items-center gap-3 pb-1.5 pt-3`}>
-      <View style={tw`flex-1 flex-row flex-wrap items-baseline gap-x-2 py-1.5`}>
+    <View style={tw.style('pb-1.5 pt-3', { 'flex-row items-center gap-3': isRow })}>
+      <View
+        style={tw.style('flex-row flex-wrap items-baseline gap-x-2 py-1.5', { 'flex-1': isRow })}
+      >
         <AppText role="heading" variant="headline">
           {title}
         </AppText>
@@ -38,7 +42,7 @@ export function ReviewGroupHeader({
         label={actionLabel}
         aria-label={`${actionLabel}, ${title}`}
         onPress={onSolve}
-        style={tw`max-w-1/2`}
+        style={isRow ? tw`max-w-1/2` : tw`self-start`}
       />
     </View>
   );

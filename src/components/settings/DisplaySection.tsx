@@ -11,8 +11,8 @@ import { useTheme } from '@/lib/theme';
 
 /** Each is named in itself, so that it can be found from the other language. */
 const LANGUAGE_OPTIONS = [
-  { value: 'ja', label: '日本語' },
-  { value: 'en', label: 'English' },
+  { value: 'ja', label: '日本語', language: 'ja' },
+  { value: 'en', label: 'English', language: 'en' },
 ] as const;
 
 const THEMES = ['system', 'light', 'dark'] as const;

@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { useTheme } from '@/lib/theme';
 import type { Tone } from '@/lib/themeTokens';
 
@@ -32,11 +33,14 @@ export function ListRow({
   isDisabled = false,
 }: ListRowProps): ReactElement {
   const { tw } = useTheme();
-  const rowStyle = tw`min-h-14 flex-row items-center gap-3 px-3.5 py-1.5`;
+  const isLargeText = useIsLargeText();
+  const rowStyle = tw.style('min-h-14 flex-row items-center gap-x-3 px-3.5 py-1.5', {
+    'flex-wrap': isLargeText,
+  });
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={tone} size="small" />}
-      <View style={tw`flex-1`}>
+      {icon && !isLargeText && <IconTile icon={icon} tone={tone} size="small" />}
+      <View style={tw.style('flex-1', { 'min-w-40': isLargeText })}>
         <AppText weight="bold" color={tone === 'danger' ? 'dangerText' : 'textPrimary'}>
           {title}
         </AppText>

@@ -5,8 +5,8 @@ import { ProgressRing } from '@/components/ui/ProgressRing';
 import { useTranslation } from '@/lib/i18n';
 
 const SIZES = {
-  medium: { size: 92, strokeWidth: 9, number: 'title1', unit: 'label' },
-  large: { size: 140, strokeWidth: 13, number: 'display', unit: 'title2' },
+  medium: { size: 92, strokeWidth: 9, number: 'title1', unit: 'label', perfectFontSize: 23 },
+  large: { size: 140, strokeWidth: 13, number: 'display', unit: 'title2', perfectFontSize: 38 },
 } as const;
 
 interface ScoreRingProps {
@@ -17,7 +17,7 @@ interface ScoreRingProps {
 /** A percentage of correct answers, for a hero background. */
 export function ScoreRing({ percent, size }: ScoreRingProps): ReactElement {
   const { t } = useTranslation();
-  const { number, unit, ...dimensions } = SIZES[size];
+  const { number, unit, perfectFontSize, ...dimensions } = SIZES[size];
   const textProps = { color: 'onHero', isNumeric: true, allowFontScaling: false } as const;
   return (
     <ProgressRing
@@ -25,7 +25,11 @@ export function ScoreRing({ percent, size }: ScoreRingProps): ReactElement {
       fraction={percent / 100}
       label={`${t('common.score')} ${percent}%`}
     >
-      <AppText {...textProps} variant={number}>
+      <AppText
+        {...textProps}
+        variant={number}
+        style={percent === 100 && { fontSize: perfectFontSize }}
+      >
         {percent}
         <AppText {...textProps} variant={unit} weight="heavy">
           %

@@ -18,7 +18,7 @@ export function ScreenHeader({ title, onBack }: ScreenHeaderProps): ReactElement
     <View style={tw`flex-row items-center gap-3 px-5 py-2`}>
       <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />
       {title && (
-        <AppText role="heading" variant="title2" style={tw`flex-1`}>
+        <AppText role="heading" variant="title2" maxFontSizeMultiplier={1.3} style={tw`flex-1`}>
           {title}
         </AppText>
       )}

@@ -4,12 +4,13 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
+import type { Locale } from '@/lib/i18n';
 import { useTheme } from '@/lib/theme';
 import { DURATIONS_MS } from '@/lib/themeTokens';
 
 interface SegmentedControlProps<Value> {
   label: string;
-  options: readonly { value: Value; label: string }[];
+  options: readonly { value: Value; label: string; language?: Locale }[];
   value: Value;
   onValueChange: (value: Value) => void;
   style?: StyleProp<ViewStyle>;
@@ -47,12 +48,15 @@ export function SegmentedControl<Value extends string | number>({
           key={option.value}
           role="radio"
           aria-checked={option.value === value}
+          accessibilityLanguage={option.language}
           haptic="selection"
           onPress={() => onValueChange(option.value)}
           style={tw`flex-1 justify-center p-1`}
         >
           <AppText
             variant="label"
+            maxFontSizeMultiplier={1.5}
+            language={option.language}
             color={option.value === value ? 'primaryText' : 'textSecondary'}
             style={tw`text-center`}
           >

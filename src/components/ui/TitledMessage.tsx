@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { useIsNarrowScreen } from '@/components/ui/useIsNarrowScreen';
 import { useTheme } from '@/lib/theme';
 
 export interface TitledMessageProps {
@@ -12,13 +13,23 @@ export interface TitledMessageProps {
 
 export function TitledMessage({ illustration, title, message }: TitledMessageProps): ReactElement {
   const { tw } = useTheme();
+  const isNarrow = useIsNarrowScreen();
   return (
-    <View style={tw`gap-2`}>
+    <View style={tw`-mx-2 gap-2`}>
       <View style={tw`mb-1 items-center`}>{illustration}</View>
-      <AppText role="heading" variant="title2" style={tw`text-center text-[22px] leading-[30px]`}>
+      <AppText
+        role="heading"
+        variant="title2"
+        style={[tw`text-center`, !isNarrow && tw`text-[22px] leading-[30px]`]}
+      >
         {title}
       </AppText>
-      <AppText color="textSecondary" style={tw`text-center`}>
+      <AppText
+        variant={isNarrow ? 'label' : 'body'}
+        weight="regular"
+        color="textSecondary"
+        style={tw`text-center`}
+      >
         {message}
       </AppText>
     </View>

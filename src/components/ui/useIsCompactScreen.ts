@@ -1,8 +1,11 @@
 import { useWindowDimensions } from 'react-native';
 
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
+
 const MIN_REGULAR_HEIGHT = 740;
 
-/** True on a short phone, where a screen reduces its decoration to keep its main action in view. */
+/** True on a short phone or with large text, where a screen reduces its decoration. */
 export function useIsCompactScreen(): boolean {
-  return useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const isLargeText = useIsLargeText();
+  return useWindowDimensions().height < MIN_REGULAR_HEIGHT || isLargeText;
 }

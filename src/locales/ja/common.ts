@@ -26,5 +26,5 @@ export const common = {
       message: '少し待ってから、もう一度お試しください。',
     },
   },
-  unsentAnswers: '未送信の解答%{count}件は端末に保存済みです。接続が戻ると自動で送信します。',
+  unsentAnswers: '未送信の解答%{count}件は保存済みです。\n接続が戻ると自動で送信します。',
 };

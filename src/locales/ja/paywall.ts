@@ -67,9 +67,9 @@ export const paywall = {
     none: { title: '無料プラン', detail: 'プレミアムで全章をひらく' },
     trial: { title: '無料体験中' },
     active: { title: 'プレミアム利用中' },
-    grace: { title: 'お支払いを確認できません' },
+    grace: { title: 'お支払いが未完了です' },
     expired: {
-      title: 'プレミアムは終了しました',
+      title: 'プレミアムは終了',
       detail: 'いつでも再開できます',
     },
     chargesOn: '%{date}からお支払い開始',

@@ -1,5 +1,5 @@
 export const practice = {
-  introduction: '毎朝届く「今日の1問」が、ここにたまっていきます。',
+  introduction: '毎朝届く「今日の1問」がここにたまります。',
   today: '今日',
   pastCount: '過去の%{count}問',
   solvedWith: '解答済み・%{verdict}',

@@ -1,8 +1,8 @@
 export const settings = {
   title: '設定',
-  loadFailed: '設定を読み込めませんでした',
-  statusLoadFailed: 'プランを確認できませんでした',
-  saveFailed: '保存できなかったため、元の設定に戻しました。通信環境を確認してください。',
+  loadFailed: '設定を読み込めません',
+  statusLoadFailed: 'プランを確認できません',
+  saveFailed: '保存できず、元の設定に戻しました。\n通信環境を確認してください。',
   study: {
     title: '学習',
     translation: '日本語訳を表示',
