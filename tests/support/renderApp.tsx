@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, cleanup, render } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { App } from '@/App';
@@ -81,7 +81,7 @@ export async function renderApp({
 
 /** Launches the app again with only what it had persisted. */
 export async function restartApp(app: TestApp): Promise<void> {
-  cleanup();
+  screen.unmount();
   const storedPairs = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   resetStores();
   await AsyncStorage.multiSet(storedPairs as [string, string][]);
