@@ -1,8 +1,14 @@
-import { getProgress, listChapterQuestions, listChapters } from '@/api/generated';
+import { getProgress } from '@/api/generated';
 import { splitWords } from '@/domain/sentence';
 
 import { recordAudioStarts } from './support/audio';
-import { clickButton, loadFirstChapter, openFirstChapter } from './support/quiz';
+import {
+  clickButton,
+  findLongestQuestion,
+  loadAllQuestions,
+  loadFirstChapter,
+  openFirstChapter,
+} from './support/quiz';
 import { expect, test } from './support/test';
 
 const SENTENCE_COUNT = 10;
@@ -51,14 +57,8 @@ test('a run is graded and voiced, and records no attempts', async ({ page, signI
 
 test('the longest sentence fits a 320 by 568 screen', async ({ page, signIn }) => {
   await page.setViewportSize({ width: 320, height: 568 });
-  const { token: auth } = await signIn({ isSubscribed: true });
-  const { data: chapters } = await listChapters({ auth });
-  const responses = await Promise.all(
-    chapters.map(({ id }) => listChapterQuestions({ path: { id }, auth })),
-  );
-  const [longestQuestion] = responses
-    .flatMap(({ data }) => data)
-    .sort((left, right) => right.fullSentence.length - left.fullSentence.length);
+  const questions = await loadAllQuestions(await signIn({ isSubscribed: true }));
+  const longestQuestion = findLongestQuestion(questions, ({ fullSentence }) => [fullSentence]);
   const words = splitWords(longestQuestion.fullSentence);
   await page.route('**/chapters/*/questions', async (route) =>
     route.fulfill({ response: await route.fetch(), json: [longestQuestion] }),
