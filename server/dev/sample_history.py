@@ -29,7 +29,7 @@ CHAPTER_PLANS = [(30, 0.9), (30, 0.9), (30, 0.85), (30, 0.6), (30, 0.75), (18, 0
 
 
 @dataclass
-class SampleStudent:
+class StudySimulation:
     learner: Learner
     now: datetime
     generator: random.Random = field(default_factory=lambda: random.Random(3))
@@ -54,7 +54,7 @@ class SampleStudent:
         elif self.generator.random() < LUCKY_RATE:
             await add_item(self.learner, question.id, "lucky")
 
-    async def study_day(self, chapter_questions: list[tuple[Question, float]]) -> None:
+    async def simulate_day(self, chapter_questions: list[tuple[Question, float]]) -> None:
         if daily := self.learner.catalog.find_daily_question(self.now.date()):
             await self.answer_question(daily.question, "daily", DAILY_ACCURACY)
         for _ in range(min(REVIEWS_PER_DAY, len(self.wrong_questions))):
@@ -87,10 +87,10 @@ async def store_history(
         connection=connection,
         catalog=await load_catalog(connection, revision=0),
     )
-    student = SampleStudent(learner, now)
+    simulation = StudySimulation(learner, now)
     remaining = list_planned_questions(learner.catalog)
     for days_ago in range(HISTORY_DAY_COUNT, 0, -1):
         if days_ago not in IDLE_DAYS_AGO:
-            student.now = now.replace(hour=21) - timedelta(days=days_ago)
-            await student.study_day(remaining[:QUESTIONS_PER_DAY])
+            simulation.now = now.replace(hour=21) - timedelta(days=days_ago)
+            await simulation.simulate_day(remaining[:QUESTIONS_PER_DAY])
             remaining = remaining[QUESTIONS_PER_DAY:]

@@ -47,8 +47,8 @@ async def test_rows_are_purged_only_once_expired(
 
 @pytest.mark.parametrize("model", [EditorSession, PendingImport])
 async def test_expired_console_rows_are_purged(app, context, engine, clock, model):
-    page = await (await sign_in_editor(app)).open("/import")
-    await page.submit("Preview the changes", files={"file": ("questions.csv", b"ID")})
+    page = await (await sign_in_editor(app)).open_page("/import")
+    await page.submit_form("Preview the changes", files={"file": ("questions.csv", b"ID")})
     assert await count_rows(engine, model) == 1
     clock.advance(days=30)
     await purge_expired_rows(context)

@@ -44,7 +44,7 @@ async def active_learner(
     learner = build_learner_client(app, await post_id_token(client, "apple", "dev:free"))
     await store_refresh_token(context, apple_client, learner.user_id, "code")
     await email_sign_in.request_code(FREE_EMAIL)
-    await learner.answer(question_id, WRONG_INDEX)
+    await learner.answer_question(question_id, WRONG_INDEX)
     await learner.post(f"/questions/{question_id}/reports", json={"category": "audio"})
     await learner.submit_receipt(store.create_receipt())
     await learner.register_device("phone")
@@ -120,7 +120,7 @@ async def test_upload_concurrent_with_deletion_stores_nothing(learner, content, 
     question_id = await content.add_question()
     async with engine.begin() as connection:
         await delete_user(connection, learner.user_id)
-        upload = asyncio.create_task(learner.answer(question_id, WRONG_INDEX))
+        upload = asyncio.create_task(learner.answer_question(question_id, WRONG_INDEX))
         await wait_until_blocked(engine, upload)
     assert await upload != "stored"
     assert await find_tables_containing(engine, learner.user_id) == set()

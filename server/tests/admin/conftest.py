@@ -4,7 +4,7 @@ from tests.support.console import Browser, sign_in_editor
 
 
 @pytest.fixture
-def visitor(app):
+def anonymous_browser(app):
     """A browser that is not signed in."""
     return Browser(app)
 

@@ -23,17 +23,17 @@ def list_paths(method, features):
 PRIVATE_FEATURES = [feature for feature in FEATURES if feature is not sign_in]
 
 
-async def test_every_page_sends_a_visitor_to_sign_in(visitor):
+async def test_every_page_redirects_an_anonymous_browser_to_sign_in(anonymous_browser):
     paths = ["/admin", *list_paths("GET", PRIVATE_FEATURES)]
 
-    assert {(await visitor.get(path)).url.path for path in paths} == {"/admin/sign-in"}
+    assert {(await anonymous_browser.get(path)).url.path for path in paths} == {"/admin/sign-in"}
 
 
-async def test_every_write_needs_a_session(visitor):
-    data = {"csrf_token": (await visitor.open("/sign-in")).get_value("csrf_token")}
+async def test_every_write_needs_a_session(anonymous_browser):
+    data = {"csrf_token": (await anonymous_browser.open_page("/sign-in")).get_value("csrf_token")}
 
     for path in list_paths("POST", PRIVATE_FEATURES):
-        assert (await visitor.post(path, data=data)).status_code == 401, path
+        assert (await anonymous_browser.post(path, data=data)).status_code == 401, path
 
 
 @pytest.mark.parametrize("data", [{}, {"csrf_token": "誤り"}])
@@ -43,19 +43,19 @@ async def test_every_write_needs_the_csrf_token(editor, data):
 
 
 async def test_csrf_token_of_another_session_is_refused(editor, other_editor):
-    token = (await other_editor.open("/")).get_value("csrf_token")
+    token = (await other_editor.open_page("/")).get_value("csrf_token")
 
-    page = await (await editor.open("/")).submit("Sign out", {"csrf_token": token})
+    page = await (await editor.open_page("/")).submit_form("Sign out", {"csrf_token": token})
 
     assert page.status == 403
 
 
-async def test_learner_token_opens_nothing(visitor, learner):
+async def test_learner_token_opens_nothing(anonymous_browser, learner):
     authorization = learner.headers["Authorization"]
-    visitor.headers["Authorization"] = authorization
-    visitor.cookies = {TOKEN_COOKIE: authorization.removeprefix("Bearer ")}
+    anonymous_browser.headers["Authorization"] = authorization
+    anonymous_browser.cookies = {TOKEN_COOKIE: authorization.removeprefix("Bearer ")}
 
-    assert (await visitor.open("/questions")).path == "/admin/sign-in"
+    assert (await anonymous_browser.open_page("/questions")).path == "/admin/sign-in"
 
 
 async def test_editor_token_opens_no_learner_route(editor, client):
@@ -65,7 +65,7 @@ async def test_editor_token_opens_no_learner_route(editor, client):
 
 
 async def test_pages_load_nothing_from_another_origin(editor):
-    policy = (await editor.open("/")).response.headers["Content-Security-Policy"]
+    policy = (await editor.open_page("/")).response.headers["Content-Security-Policy"]
 
     assert {"default-src 'self'", "frame-ancestors 'none'"} <= set(policy.split("; "))
 
@@ -89,8 +89,8 @@ async def test_console_is_outside_the_openapi_file(app):
         (f"/import/{uuid.UUID(int=0)}", 422),
     ],
 )
-async def test_bad_address_shows_an_html_page(editor, path, expected_status):
-    page = await editor.open(path)
+async def test_invalid_url_shows_an_html_page(editor, path, expected_status):
+    page = await editor.open_page(path)
 
     assert (page.status, len(page.list_texts("h1"))) == (expected_status, 1)
 
@@ -109,6 +109,6 @@ async def test_body_past_the_limit_is_refused(editor, path, byte_count):
 async def test_database_outage_shows_an_html_page(config, integrations, tmp_path):
     unreachable = config.model_copy(update={"database_url": f"postgresql:///none?host={tmp_path}"})
 
-    page = await Browser(create_app(unreachable, integrations)).open("/")
+    page = await Browser(create_app(unreachable, integrations)).open_page("/")
 
     assert (page.status, page.list_texts("h1")) == (503, ["Temporarily unavailable"])

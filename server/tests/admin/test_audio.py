@@ -28,12 +28,12 @@ def spoken_sentences(monkeypatch):
 
 
 async def upload_file(editor, question_id, data):
-    page = await editor.open(f"/questions/{question_id}/edit")
-    return await page.submit("Upload", files={"file": ("recording.mp3", data)})
+    page = await editor.open_page(f"/questions/{question_id}/edit")
+    return await page.submit_form("Upload", files={"file": ("recording.mp3", data)})
 
 
 async def upload_batch(editor, *files):
-    return await (await editor.open("/audio")).submit(
+    return await (await editor.open_page("/audio")).submit_form(
         "Upload", files=[("files", file) for file in files]
     )
 
@@ -67,7 +67,7 @@ async def test_file_that_is_not_audio_is_refused(editor, question_id, learner):
     ("path", "field_name"), [("/audio", "files"), ("/questions/question-001/edit", "file")]
 )
 async def test_upload_without_a_file_is_an_error(editor, question_id, path, field_name):
-    page = await (await editor.open(path)).submit("Upload")
+    page = await (await editor.open_page(path)).submit_form("Upload")
 
     assert page.get_error(field_name) == "Choose a file."
 
@@ -75,7 +75,7 @@ async def test_upload_without_a_file_is_an_error(editor, question_id, path, fiel
 async def test_audio_of_a_changed_sentence_is_not_served(editor, question_id, learner):
     page = await upload_file(editor, question_id, MP3)
 
-    page = await page.submit("Save", {"sentence": "He ___ a taxi."})
+    page = await page.submit_form("Save", {"sentence": "He ___ a taxi."})
 
     assert "learners do not hear this audio" in page.text
     assert (await learner.get_json(f"/questions/{question_id}"))["audioUrl"] is None
@@ -110,7 +110,7 @@ async def test_two_files_for_one_question_are_both_refused(editor, question_id, 
 async def test_generation_speaks_the_correct_sentence(
     editor, question_id, learner, spoken_sentences
 ):
-    await (await editor.open(f"/questions/{question_id}/edit")).submit("Generate speech")
+    await (await editor.open_page(f"/questions/{question_id}/edit")).submit_form("Generate speech")
 
     assert spoken_sentences == ["She takes bus 1 every day."]
     assert await get_audio_version(learner, question_id) == 1
@@ -120,7 +120,7 @@ async def test_batch_generation_keeps_current_audio(editor, content, spoken_sent
     recorded_id, *_ = await content.add_questions(3)
     await upload_file(editor, recorded_id, MP3)
 
-    page = await (await editor.open("/audio")).submit("Generate speech for these 2")
+    page = await (await editor.open_page("/audio")).submit_form("Generate speech for these 2")
 
     assert spoken_sentences == ["She takes bus 2 every day.", "She takes bus 3 every day."]
     assert "Every question has audio" in page.text
@@ -137,7 +137,7 @@ async def test_generation_keeps_a_recording_that_arrived_meanwhile(
 
     monkeypatch.setattr("santaku.admin.audio.synthesize_speech", synthesize_during_upload)
 
-    await (await editor.open("/audio")).submit("Generate speech for this question")
+    await (await editor.open_page("/audio")).submit_form("Generate speech for this question")
 
     assert await get_audio_version(learner, question_id) == 1
 
@@ -148,7 +148,7 @@ async def test_failed_generation_shows_an_error(editor, question_id, spoken_sent
 
     monkeypatch.setattr("santaku.admin.audio.synthesize_speech", fail_to_synthesize)
 
-    page = await (await editor.open("/audio")).submit("Generate speech for this question")
+    page = await (await editor.open_page("/audio")).submit_form("Generate speech for this question")
 
     assert "Speech could not be generated." in page.text
 
@@ -156,4 +156,4 @@ async def test_failed_generation_shows_an_error(editor, question_id, spoken_sent
 async def test_generation_is_not_offered_without_the_programs(editor, question_id, monkeypatch):
     monkeypatch.setenv("PATH", "")
 
-    assert "Generate speech" not in (await editor.open("/audio")).text
+    assert "Generate speech" not in (await editor.open_page("/audio")).text

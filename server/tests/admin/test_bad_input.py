@@ -24,7 +24,7 @@ async def questions(content):
     ],
 )
 async def test_no_value_in_a_form_causes_a_server_error(editor, path, form_selector):
-    form = (await editor.open(path)).document.select_one(form_selector)
+    form = (await editor.open_page(path)).document.select_one(form_selector)
     button_values = {button["name"]: button["value"] for button in form.select("button[name]")}
     values = read_form(form) | button_values
     for name in values:

@@ -1,25 +1,20 @@
-import asyncio
+from functools import partial
 
 import pytest
-from typer.testing import CliRunner
 
-from santaku import cli
+from tests.support import commands
 from tests.support.console import EDITOR_EMAIL
 
 
 @pytest.fixture
 def run_command(app, database_url):
-    def run_in_thread(*arguments):
-        runner = CliRunner(env={"DATABASE_URL": database_url})
-        return asyncio.to_thread(runner.invoke, cli.app, arguments)
-
-    return run_in_thread
+    return partial(commands.run_command, database_url)
 
 
-async def test_added_editor_gets_a_code(run_command, visitor, mail_sender):
+async def test_added_editor_gets_a_code(run_command, anonymous_browser, mail_sender):
     await run_command("add-editor", " Editor@Example.com")
 
-    await visitor.request_code(EDITOR_EMAIL)
+    await anonymous_browser.request_code(EDITOR_EMAIL)
 
     assert mail_sender.find_code(EDITOR_EMAIL)
 
@@ -33,7 +28,7 @@ async def test_adding_an_editor_again_succeeds(run_command, editor):
 async def test_removed_editor_is_signed_out(run_command, editor):
     await run_command("remove-editor", EDITOR_EMAIL)
 
-    assert (await editor.open("/")).path == "/admin/sign-in"
+    assert (await editor.open_page("/")).path == "/admin/sign-in"
 
 
 @pytest.mark.parametrize("arguments", [("add-editor", "editor"), ("remove-editor", EDITOR_EMAIL)])

@@ -4,7 +4,9 @@ from tests.support.clock import TODAY
 
 
 async def list_warned_dates(editor):
-    return [item["datetime"] for item in (await editor.open("/")).document.select(".warning time")]
+    return [
+        item["datetime"] for item in (await editor.open_page("/")).document.select(".warning time")
+    ]
 
 
 async def test_warns_of_each_empty_day_through_the_next_seven(editor, content):
@@ -26,7 +28,7 @@ async def test_counts_audio_problems_and_open_reports(editor, content, learner):
     await content.add_question(status="archived")
     await learner.post(f"/questions/{question_id}/reports", json={"category": "audio"})
 
-    assert (await editor.open("/")).list_texts(".counter") == [
+    assert (await editor.open_page("/")).list_texts(".counter") == [
         "Missing audio 2",
         "Outdated audio 1",
         "Open reports 1",

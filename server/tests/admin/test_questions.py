@@ -6,7 +6,7 @@ from tests.support.content import CORRECT_INDEX, WRONG_INDEX
 
 
 async def list_ids(editor, query=""):
-    links = (await editor.open(f"/questions?{query}")).document.select("tbody a")
+    links = (await editor.open_page(f"/questions?{query}")).document.select("tbody a")
     return [link["href"].split("/")[-2] for link in links]
 
 
@@ -23,7 +23,7 @@ async def test_search_matches_any_text_of_a_question(editor, content, keyword):
 async def test_search_treats_wildcards_as_text(editor, content):
     await content.add_question()
 
-    assert "No question matches" in (await editor.open("/questions?q=%25")).text
+    assert "No question matches" in (await editor.open_page("/questions?q=%25")).text
 
 
 async def test_filter_by_chapter(editor, content):
@@ -60,7 +60,7 @@ async def test_next_page_keeps_the_filter(editor, content):
     await content.add_question(chapter=1)
     question_ids = await content.add_questions(PAGE_SIZE + 1, chapter=2)
 
-    link = (await editor.open("/questions?group=02")).document.find("a", rel="next")
+    link = (await editor.open_page("/questions?group=02")).document.find("a", rel="next")
 
     assert await list_ids(editor, link["href"].split("?")[1]) == question_ids[-1:]
 
@@ -73,18 +73,18 @@ async def test_page_past_the_end_shows_the_last_page(editor, content):
 
 async def test_list_shows_the_correct_rate(editor, content, learner, subscriber):
     question_id = await content.add_question()
-    await learner.answer(question_id, CORRECT_INDEX)
-    await subscriber.answer(question_id, WRONG_INDEX)
+    await learner.answer_question(question_id, CORRECT_INDEX)
+    await subscriber.answer_question(question_id, WRONG_INDEX)
 
-    assert (await editor.open("/questions")).list_texts("td")[-1] == "50% 2 learners"
+    assert (await editor.open_page("/questions")).list_texts("td")[-1] == "50% 2 learners"
 
 
 async def test_question_shows_the_share_of_each_choice(editor, content, learner, subscriber):
     question_id = await content.add_question()
-    await learner.answer(question_id, CORRECT_INDEX)
-    await subscriber.answer(question_id, None)
+    await learner.answer_question(question_id, CORRECT_INDEX)
+    await subscriber.answer_question(question_id, None)
 
-    page = await editor.open(f"/questions/{question_id}/edit")
+    page = await editor.open_page(f"/questions/{question_id}/edit")
 
     assert page.list_texts("label:has(progress)") == [
         "take 0% 0 learners",
@@ -96,19 +96,19 @@ async def test_question_shows_the_share_of_each_choice(editor, content, learner,
 
 async def test_only_the_first_attempt_of_a_learner_counts(editor, content, learner, clock):
     question_id = await content.add_question()
-    await learner.answer(question_id, WRONG_INDEX)
+    await learner.answer_question(question_id, WRONG_INDEX)
     clock.advance(minutes=1)
-    await learner.answer(question_id, CORRECT_INDEX)
+    await learner.answer_question(question_id, CORRECT_INDEX)
 
-    assert (await editor.open("/questions")).list_texts("td")[-1] == "0% 1 learner"
+    assert (await editor.open_page("/questions")).list_texts("td")[-1] == "0% 1 learner"
 
 
 async def test_changing_the_choices_restarts_the_statistics(editor, content, learner, clock):
     question_id = await content.add_question()
-    await learner.answer(question_id)
+    await learner.answer_question(question_id)
     clock.advance(minutes=1)
-    page = await editor.open(f"/questions/{question_id}/edit")
+    page = await editor.open_page(f"/questions/{question_id}/edit")
 
-    page = await page.submit("Save", {"choices.0": "taken"})
+    page = await page.submit_form("Save", {"choices.0": "taken"})
 
     assert "No learner has answered" in page.text

@@ -14,8 +14,8 @@ async def question_id(content):
 
 
 async def upload_file(editor, data):
-    page = await editor.open("/import")
-    return await page.submit("Preview the changes", files={"file": ("問題.csv", data)})
+    page = await editor.open_page("/import")
+    return await page.submit_form("Preview the changes", files={"file": ("問題.csv", data)})
 
 
 async def upload_rows(editor, *rows):
@@ -30,7 +30,7 @@ async def test_preview_changes_nothing(editor, learner):
 
 
 async def test_apply_adds_the_previewed_question(editor, learner):
-    page = await (await upload_rows(editor, VALID_ROW)).submit(APPLY)
+    page = await (await upload_rows(editor, VALID_ROW)).submit_form(APPLY)
 
     assert "Imported: 1 added, 0 changed." in page.text
     assert (await learner.get_json("/questions/new-1"))["translationJa"] == "好きだ。"
@@ -59,10 +59,10 @@ async def test_edit_after_the_preview_is_not_overwritten(
     editor, other_editor, question_id, learner
 ):
     preview = await upload_rows(editor, VALID_ROW.replace("new-1", question_id))
-    form = await other_editor.open(f"/questions/{question_id}/edit")
-    await form.submit("Save", {"grammar_point": "相手の変更"})
+    form = await other_editor.open_page(f"/questions/{question_id}/edit")
+    await form.submit_form("Save", {"grammar_point": "相手の変更"})
 
-    page = await preview.submit(APPLY)
+    page = await preview.submit_form(APPLY)
 
     assert page.status == 409
     assert (await learner.get_json(f"/questions/{question_id}"))["grammarPoint"] == "相手の変更"
@@ -71,7 +71,7 @@ async def test_edit_after_the_preview_is_not_overwritten(
 async def test_applying_twice_adds_a_row_without_an_id_once(editor, learner):
     preview = await upload_rows(editor, VALID_ROW.removeprefix("new-1"))
 
-    await asyncio.gather(preview.submit(APPLY), preview.submit(APPLY))
+    await asyncio.gather(preview.submit_form(APPLY), preview.submit_form(APPLY))
 
     assert len(await learner.get_json("/chapters/01/questions")) == 2
 
@@ -86,7 +86,7 @@ async def test_expired_preview_asks_for_the_file_again(editor, clock):
     preview = await upload_rows(editor, VALID_ROW)
     clock.advance(days=1)
 
-    assert "Choose the file again." in (await preview.submit(APPLY)).get_error("file")
+    assert "Choose the file again." in (await preview.submit_form(APPLY)).get_error("file")
 
 
 async def test_unreadable_file_has_an_error_beside_the_field(editor):

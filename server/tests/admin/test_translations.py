@@ -24,20 +24,20 @@ def test_catalogs_have_the_same_keys_and_placeholders():
     [("ja-JP,en;q=0.8", "ログイン"), ("en-GB", "Sign in"), ("fr", "ログイン")],
 )
 async def test_language_follows_the_browser(app, language, expected_heading):
-    assert (await Browser(app, language).open("/")).list_texts("h1") == [expected_heading]
+    assert (await Browser(app, language).open_page("/")).list_texts("h1") == [expected_heading]
 
 
 async def test_chosen_language_is_remembered(editor):
-    link = (await editor.open("/")).document.find("a", lang="ja")
+    link = (await editor.open_page("/")).document.find("a", lang="ja")
 
     await editor.get(link["href"])
 
-    assert (await editor.open("/questions")).list_texts("h1") == ["問題"]
+    assert (await editor.open_page("/questions")).list_texts("h1") == ["問題"]
 
 
 @pytest.mark.parametrize("locale", CATALOGS)
 async def test_every_page_opens_on_an_empty_database(editor, locale):
-    menu_paths = [link["href"] for link in (await editor.open("/")).document.select("nav a")]
+    menu_paths = [link["href"] for link in (await editor.open_page("/")).document.select("nav a")]
 
     for path in [*menu_paths, "/admin/questions/new", f"/admin/schedule/{TODAY}"]:
         assert (await editor.get(path, params={"lang": locale})).status_code == 200, path

@@ -43,7 +43,7 @@ async def test_upload_succeeds_after_an_outage_without_a_restart(learner, conten
 
     await proxy.start()
 
-    assert await learner.upload(attempt) == ["stored"]
+    assert await learner.upload_attempts(attempt) == ["stored"]
 
 
 async def test_notification_due_during_an_outage_is_sent_afterwards(

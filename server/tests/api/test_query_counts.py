@@ -52,8 +52,8 @@ async def test_query_count_does_not_grow_with_the_rows(subscriber, content, cloc
         for day in days:
             question_ids = await content.add_questions(5, chapter=day + 1)
             daily_id = await content.add_daily_question(TODAY + timedelta(days=day))
-            await subscriber.answer_all(question_ids[:4], WRONG_INDEX)
-            await subscriber.answer(daily_id, WRONG_INDEX, mode="daily")
+            await subscriber.answer_questions(question_ids[:4], WRONG_INDEX)
+            await subscriber.answer_question(daily_id, WRONG_INDEX, mode="daily")
             clock.advance(days=1)
         query_counts.append(await count_queries(subscriber.get_json(path)))
 
@@ -69,7 +69,7 @@ async def test_console_query_count_does_not_grow_with_the_rows(app, learner, con
             question_id = await content.add_question(section=day + 1)
             await content.add_section(chapter=day + 1)
             await content.add_daily_question(TODAY + timedelta(days=day))
-            await learner.answer(question_id)
+            await learner.answer_question(question_id)
             await learner.post(f"/questions/{question_id}/reports", json={"category": "other"})
         query_counts.append(await count_queries(editor.get(f"/admin{path}")))
 
@@ -80,4 +80,4 @@ async def test_upload_takes_two_queries_for_any_batch_size(subscriber, content):
     question_ids = await content.add_questions(200)
     await subscriber.get_json("/chapters")
 
-    assert await count_queries(subscriber.answer_all(question_ids, WRONG_INDEX)) == 2
+    assert await count_queries(subscriber.answer_questions(question_ids, WRONG_INDEX)) == 2

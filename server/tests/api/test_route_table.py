@@ -57,17 +57,17 @@ SESSION_ENDING_ROUTES = ["POST /auth/logout", "DELETE /account"]
 async def questions(content):
     """Each explanation is a marker that shows whether a response has the question."""
 
-    def mark(question_id):
+    def build_columns(question_id):
         return {"id": question_id, "explanation": f"explanation-of-{question_id}"}
 
-    await content.add_question(**mark("free"))
-    await content.add_question(chapter=2, **mark("paid"))
-    await content.add_question(status="draft", **mark("draft"))
-    await content.add_question(status="archived", **mark("archived"))
-    await content.add_daily_question(TODAY, **mark("today"))
-    await content.add_daily_question(TODAY - timedelta(days=1), **mark("past"))
-    await content.add_daily_question(TODAY + timedelta(days=1), **mark("future"))
-    await content.add_daily_question(None, **mark("unscheduled"))
+    await content.add_question(**build_columns("free"))
+    await content.add_question(chapter=2, **build_columns("paid"))
+    await content.add_question(status="draft", **build_columns("draft"))
+    await content.add_question(status="archived", **build_columns("archived"))
+    await content.add_daily_question(TODAY, **build_columns("today"))
+    await content.add_daily_question(TODAY - timedelta(days=1), **build_columns("past"))
+    await content.add_daily_question(TODAY + timedelta(days=1), **build_columns("future"))
+    await content.add_daily_question(None, **build_columns("unscheduled"))
 
 
 @pytest.fixture
@@ -77,7 +77,7 @@ async def account(request, app, client, clock):
     clock.advance(days=-7)
     learner = await create_learner(app)
     clock.advance(days=7)
-    await learner.answer_all(["free", "paid", "past", "archived"], WRONG_INDEX)
+    await learner.answer_questions(["free", "paid", "past", "archived"], WRONG_INDEX)
     if request.param == "expired":
         await learner.grant_access(clock.now - timedelta(seconds=1))
     if request.param in ("subscribed", "deleted"):
@@ -150,8 +150,8 @@ async def test_no_route_shows_another_learners_data(account, subscriber):
     paths.remove("/drills/mixed")  # Its order is random.
     bodies_before = [(await account.get(path)).text for path in paths]
 
-    await subscriber.answer_all(["free", "paid", "past"])
-    await subscriber.answer("today", WRONG_INDEX)
+    await subscriber.answer_questions(["free", "paid", "past"])
+    await subscriber.answer_question("today", WRONG_INDEX)
     await subscriber.put("/settings", json={"timerSeconds": 5})
 
     assert [(await account.get(path)).text for path in paths] == bodies_before

@@ -29,7 +29,7 @@ async def server_url(app):
 # The routes that end the session run apart, so that the others stay signed in.
 @pytest.mark.parametrize("path_filter", ["--exclude-path-regex", "--include-path-regex"])
 async def test_no_generated_request_fails(server_url, subscriber, content, tmp_path, path_filter):
-    await subscriber.answer_all(await content.add_questions(5), WRONG_INDEX)
+    await subscriber.answer_questions(await content.add_questions(5), WRONG_INDEX)
     await content.add_daily_question(TODAY)
 
     process = await asyncio.create_subprocess_exec(

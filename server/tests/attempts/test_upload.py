@@ -20,7 +20,7 @@ async def load_column(engine, column):
     ("chosen_index", "expected"), [(CORRECT_INDEX, True), (WRONG_INDEX, False), (None, False)]
 )
 async def test_server_computes_correctness(learner, content, engine, chosen_index, expected):
-    await learner.answer(await content.add_question(), chosen_index, correct=not expected)
+    await learner.answer_question(await content.add_question(), chosen_index, correct=not expected)
 
     assert await load_column(engine, AttemptRecord.correct) == [expected]
 
@@ -28,32 +28,32 @@ async def test_server_computes_correctness(learner, content, engine, chosen_inde
 async def test_repeated_upload_is_a_duplicate(learner, content):
     attempt = learner.build_attempt(await content.add_question())
 
-    assert await learner.upload(attempt) == ["stored"]
-    assert await learner.upload(attempt) == ["duplicate"]
+    assert await learner.upload_attempts(attempt) == ["stored"]
+    assert await learner.upload_attempts(attempt) == ["duplicate"]
 
 
 async def test_id_repeated_within_a_batch_counts_once(learner, content, engine):
     attempt = learner.build_attempt(await content.add_question())
 
-    assert await learner.upload(attempt, attempt) == ["stored", "duplicate"]
+    assert await learner.upload_attempts(attempt, attempt) == ["stored", "duplicate"]
     assert await load_column(engine, QuestionProgress.attempt_count) == [1]
 
 
 async def test_same_id_from_another_account_is_stored(learner, subscriber, content):
     attempt = learner.build_attempt(await content.add_question())
-    await learner.upload(attempt)
+    await learner.upload_attempts(attempt)
 
-    assert await subscriber.upload(attempt) == ["stored"]
+    assert await subscriber.upload_attempts(attempt) == ["stored"]
 
 
 async def test_rejected_attempt_does_not_block_the_batch(learner, content):
     question_id = await content.add_question()
 
-    assert await learner.answer_all(["unknown", question_id]) == ["rejected", "stored"]
+    assert await learner.answer_questions(["unknown", question_id]) == ["rejected", "stored"]
 
 
 async def test_empty_batch_has_no_results(learner):
-    assert await learner.upload() == []
+    assert await learner.upload_attempts() == []
 
 
 async def test_batch_of_201_is_refused_with_the_limit(learner):
@@ -66,17 +66,17 @@ async def test_batch_of_201_is_refused_with_the_limit(learner):
 
 
 async def test_attempt_on_a_locked_chapter_is_stored(learner, content):
-    assert await learner.answer(await content.add_question(chapter=2)) == "stored"
+    assert await learner.answer_question(await content.add_question(chapter=2)) == "stored"
 
 
 async def test_attempt_on_an_archived_question_is_stored(learner, content):
-    assert await learner.answer(await content.add_question(status="archived")) == "stored"
+    assert await learner.answer_question(await content.add_question(status="archived")) == "stored"
 
 
 async def test_attempt_on_a_replaced_daily_question_is_stored(learner, content):
     question_id = await content.add_daily_question(None, was_shown=True)
 
-    assert await learner.answer(question_id) == "stored"
+    assert await learner.answer_question(question_id) == "stored"
 
 
 async def test_attempts_on_unreleased_questions_are_rejected(subscriber, content):
@@ -86,17 +86,21 @@ async def test_attempts_on_unreleased_questions_are_rejected(subscriber, content
         await content.add_daily_question(TODAY + timedelta(days=1)),
     ]
 
-    assert await subscriber.answer_all(question_ids) == ["rejected"] * 3
+    assert await subscriber.answer_questions(question_ids) == ["rejected"] * 3
 
 
 async def test_future_time_is_clamped_to_the_server_time(learner, content, clock, engine):
-    await learner.answer(await content.add_question(), created_at=clock.now + timedelta(days=3))
+    await learner.answer_question(
+        await content.add_question(), created_at=clock.now + timedelta(days=3)
+    )
 
     assert await load_column(engine, AttemptRecord.created_at) == [clock.now]
 
 
 async def test_time_from_a_reset_phone_clock_is_clamped_to_a_year(learner, content, clock, engine):
-    await learner.answer(await content.add_question(), createdAt="0001-01-01T00:00:00+09:00")
+    await learner.answer_question(
+        await content.add_question(), createdAt="0001-01-01T00:00:00+09:00"
+    )
 
     assert await load_column(engine, AttemptRecord.created_at) == [clock.now - timedelta(days=365)]
 
@@ -104,7 +108,7 @@ async def test_time_from_a_reset_phone_clock_is_clamped_to_a_year(learner, conte
 async def test_concurrent_duplicates_of_a_batch_have_one_effect(learner, content, engine):
     attempts = [learner.build_attempt(id_) for id_ in await content.add_questions(10)]
 
-    results = await asyncio.gather(*(learner.upload(*attempts) for _ in range(8)))
+    results = await asyncio.gather(*(learner.upload_attempts(*attempts) for _ in range(8)))
 
     assert sum(statuses.count("stored") for statuses in results) == 10
     assert await load_column(engine, QuestionProgress.attempt_count) == [1] * 10
@@ -115,8 +119,8 @@ async def test_two_devices_uploading_at_once_lose_nothing(app, learner, content,
     other_device = await sign_in(app, learner.user_id)
 
     await asyncio.gather(
-        *(learner.answer_all(question_ids, WRONG_INDEX) for _ in range(4)),
-        *(other_device.answer_all(question_ids[::-1], WRONG_INDEX) for _ in range(4)),
+        *(learner.answer_questions(question_ids, WRONG_INDEX) for _ in range(4)),
+        *(other_device.answer_questions(question_ids[::-1], WRONG_INDEX) for _ in range(4)),
     )
 
     assert await load_column(engine, QuestionProgress.attempt_count) == [8] * 30

@@ -81,7 +81,7 @@ async def test_failures_of_one_address_do_not_limit_another(email_sign_in):
 
 async def test_a_class_signs_in_together_from_one_ip_address(email_sign_in):
     learners = await asyncio.gather(
-        *(email_sign_in.sign_in(f"pupil{index}@example.com") for index in range(CLASS_SIZE))
+        *(email_sign_in.sign_in(f"learner{index}@example.com") for index in range(CLASS_SIZE))
     )
 
     assert len({learner.user_id for learner in learners}) == CLASS_SIZE

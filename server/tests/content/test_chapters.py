@@ -36,7 +36,7 @@ async def test_chapter_locks_when_access_ends(learner, content, clock):
     assert (await learner.get("/chapters/02/questions")).status_code == 403
 
 
-async def test_question_count_leaves_out_drafts_and_archived_questions(learner, content):
+async def test_question_count_excludes_drafts_and_archived_questions(learner, content):
     for status in ("published", "draft", "archived"):
         await content.add_question(status=status)
 
@@ -47,18 +47,20 @@ async def test_question_count_leaves_out_drafts_and_archived_questions(learner, 
 
 async def test_progress_counts_a_question_once_by_its_latest_attempt(learner, content, clock):
     question_id = await content.add_question()
-    await learner.answer(question_id, WRONG_INDEX)
+    await learner.answer_question(question_id, WRONG_INDEX)
     clock.advance(minutes=1)
-    await learner.answer(question_id, CORRECT_INDEX)
+    await learner.answer_question(question_id, CORRECT_INDEX)
 
     assert await get_counts(learner) == (1, 1)
 
 
 async def test_late_upload_does_not_replace_a_newer_result(learner, content, clock):
     question_id = await content.add_question()
-    await learner.answer(question_id, CORRECT_INDEX)
+    await learner.answer_question(question_id, CORRECT_INDEX)
 
-    await learner.answer(question_id, WRONG_INDEX, created_at=clock.now - timedelta(hours=1))
+    await learner.answer_question(
+        question_id, WRONG_INDEX, created_at=clock.now - timedelta(hours=1)
+    )
 
     assert await get_counts(learner) == (1, 1)
 
@@ -66,7 +68,7 @@ async def test_late_upload_does_not_replace_a_newer_result(learner, content, clo
 async def test_batch_order_decides_between_attempts_of_the_same_time(learner, content):
     question_id = await content.add_question()
 
-    await learner.upload(
+    await learner.upload_attempts(
         learner.build_attempt(question_id, CORRECT_INDEX),
         learner.build_attempt(question_id, WRONG_INDEX),
     )
@@ -74,15 +76,15 @@ async def test_batch_order_decides_between_attempts_of_the_same_time(learner, co
     assert await get_counts(learner) == (0, 1)
 
 
-async def test_progress_leaves_out_other_learners(learner, subscriber, content):
-    await subscriber.answer(await content.add_question())
+async def test_progress_excludes_other_learners(learner, subscriber, content):
+    await subscriber.answer_question(await content.add_question())
 
     assert await get_counts(learner) == (0, 0)
 
 
 @pytest.mark.parametrize(("correct_count", "expected"), [(26, False), (27, True)])
 async def test_chapter_is_mastered_at_90_percent(learner, content, correct_count, expected):
-    await learner.answer_all((await content.add_questions(30))[:correct_count])
+    await learner.answer_questions((await content.add_questions(30))[:correct_count])
 
     (chapter,) = await learner.get_json("/chapters")
 
@@ -91,9 +93,9 @@ async def test_chapter_is_mastered_at_90_percent(learner, content, correct_count
 
 async def test_detail_shows_the_latest_verdict_of_each_question(learner, content):
     correct_id, wrong_id, timeout_id, _ = await content.add_questions(4)
-    await learner.answer(correct_id)
-    await learner.answer(wrong_id, WRONG_INDEX)
-    await learner.answer(timeout_id, None)
+    await learner.answer_question(correct_id)
+    await learner.answer_question(wrong_id, WRONG_INDEX)
+    await learner.answer_question(timeout_id, None)
 
     (section,) = (await learner.get_json("/chapters/01"))["sections"]
 
@@ -146,13 +148,13 @@ async def test_unknown_chapter_is_not_found(learner):
 
 
 async def test_in_order_study_continues_after_the_last_ordered_answer(learner, content):
-    await learner.answer_all((await content.add_questions(5))[:3])
+    await learner.answer_questions((await content.add_questions(5))[:3])
 
     assert await get_resume_index(learner) == 3
 
 
 async def test_in_order_study_wraps_at_the_end_of_the_chapter(learner, content):
-    await learner.answer_all(await content.add_questions(3))
+    await learner.answer_questions(await content.add_questions(3))
 
     assert await get_resume_index(learner) == 0
 
@@ -160,9 +162,9 @@ async def test_in_order_study_wraps_at_the_end_of_the_chapter(learner, content):
 @pytest.mark.parametrize("fields", [{"mode": "random"}, {"mode": "review"}, {"isRetry": True}])
 async def test_other_modes_keep_the_resume_index(learner, content, clock, fields):
     question_ids = await content.add_questions(5)
-    await learner.answer_all(question_ids[:3])
+    await learner.answer_questions(question_ids[:3])
     clock.advance(minutes=1)
 
-    await learner.answer(question_ids[0], **fields)
+    await learner.answer_question(question_ids[0], **fields)
 
     assert await get_resume_index(learner) == 3

@@ -30,13 +30,13 @@ def test_shipped_bank_passes_the_content_check(bank, check):
 async def test_seeded_database_holds_660_questions_with_audio(engine, config):
     questions = (await load_questions(engine)).values()
 
-    voiced_questions = [
+    questions_with_audio = [
         question
         for question in questions
         if question.audio_sentence == question.full_sentence
         and (config.audio_directory / question.audio_filename).is_file()
     ]
-    assert len(questions) == len(voiced_questions) == 660
+    assert len(questions) == len(questions_with_audio) == 660
 
 
 @pytest.mark.usefixtures("seeded_database")

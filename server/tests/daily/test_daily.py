@@ -1,14 +1,11 @@
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime
 
 import pytest
 
 from santaku.clock import JST
-from tests.support.clock import START_TIME, TODAY, parse_jst
+from tests.support.clock import START_TIME, TODAY, TOMORROW, YESTERDAY, parse_jst
 from tests.support.content import WRONG_INDEX
 from tests.support.learners import create_learner
-
-YESTERDAY = TODAY - timedelta(days=1)
-TOMORROW = TODAY + timedelta(days=1)
 
 
 async def get_today_id(learner):
@@ -52,7 +49,9 @@ async def test_future_question_is_never_served(subscriber, content):
 
 
 async def test_wrong_answer_counts_as_solved(learner, content):
-    await learner.answer(await content.add_daily_question(TODAY), WRONG_INDEX, mode="daily")
+    await learner.answer_question(
+        await content.add_daily_question(TODAY), WRONG_INDEX, mode="daily"
+    )
 
     daily = await learner.get_json("/daily/today")
 
@@ -89,7 +88,7 @@ async def test_older_entries_are_locked_without_a_subscription(learner, subscrib
 
 
 async def test_entry_shows_the_solved_mark(learner, content):
-    await learner.answer(await content.add_daily_question(TODAY), mode="daily")
+    await learner.answer_question(await content.add_daily_question(TODAY), mode="daily")
 
     assert await list_practice_field(learner, "verdict") == ["correct"]
 

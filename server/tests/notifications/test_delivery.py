@@ -4,10 +4,8 @@ import pytest
 
 from santaku.notifications import claims
 from santaku.notifications.push import PushMessage
-from tests.support.clock import TODAY
+from tests.support.clock import TOMORROW
 from tests.support.learners import create_learner, sign_in
-
-TOMORROW = TODAY + timedelta(days=1)
 
 
 @pytest.mark.usefixtures("recipient")

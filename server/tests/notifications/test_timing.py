@@ -81,7 +81,7 @@ async def test_restart_gives_no_second_notification(
     restarted = create_app(config, integrations).state.context
 
     await send_due_notifications(restarted, push_sender)
-    await restarted.engine.dispose()
+    await restarted.close_connections()
 
     assert gateway.delivered_tokens == ["phone"]
 

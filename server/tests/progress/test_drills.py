@@ -19,32 +19,32 @@ async def test_mixed_drill_has_20_distinct_questions_across_chapters(subscriber,
 
 async def test_mixed_drill_prefers_unanswered_and_wrong_questions(learner, content):
     question_ids = await content.add_questions(40)
-    await learner.answer_all(question_ids[:15], WRONG_INDEX)
-    await learner.answer_all(question_ids[20:])
+    await learner.answer_questions(question_ids[:15], WRONG_INDEX)
+    await learner.answer_questions(question_ids[20:])
 
     assert sorted(await get_drill_ids(learner, "mixed")) == question_ids[:20]
 
 
-async def test_wrong_questions_are_not_crowded_out_by_unanswered_ones(learner, content):
+async def test_wrong_questions_are_included_despite_many_unanswered_ones(learner, content):
     wrong_ids = (await content.add_questions(200))[:5]
-    await learner.answer_all(wrong_ids, WRONG_INDEX)
+    await learner.answer_questions(wrong_ids, WRONG_INDEX)
 
     assert set(wrong_ids) <= set(await get_drill_ids(learner, "mixed"))
 
 
 @pytest.mark.parametrize("name", ["mixed", "low-accuracy"])
-async def test_drill_leaves_out_locked_chapters(learner, content, name):
+async def test_drill_excludes_locked_chapters(learner, content, name):
     open_ids = await content.add_questions(3, chapter=1)
     locked_ids = await content.add_questions(3, chapter=2)
-    await learner.answer_all(open_ids + locked_ids, WRONG_INDEX)
+    await learner.answer_questions(open_ids + locked_ids, WRONG_INDEX)
 
     assert sorted(await get_drill_ids(learner, name)) == open_ids
 
 
 async def test_low_accuracy_drill_takes_10_from_the_weak_sections(learner, content):
     weak_ids = await content.add_questions(12, section=1)
-    await learner.answer_all(weak_ids, WRONG_INDEX)
-    await learner.answer_all(await content.add_questions(10, section=2))
+    await learner.answer_questions(weak_ids, WRONG_INDEX)
+    await learner.answer_questions(await content.add_questions(10, section=2))
 
     drill_ids = await get_drill_ids(learner, "low-accuracy")
 

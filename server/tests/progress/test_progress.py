@@ -4,8 +4,8 @@ from tests.support.content import WRONG_INDEX
 
 async def answer_section(learner, content, wrong_count, **location):
     question_ids = await content.add_questions(10, **location)
-    await learner.answer_all(question_ids[:wrong_count], WRONG_INDEX)
-    await learner.answer_all(question_ids[wrong_count:])
+    await learner.answer_questions(question_ids[:wrong_count], WRONG_INDEX)
+    await learner.answer_questions(question_ids[wrong_count:])
 
 
 async def list_low_accuracy_ids(learner):
@@ -31,8 +31,10 @@ async def test_new_learner_has_empty_progress(learner):
 
 
 async def test_totals_include_daily_questions(learner, content):
-    await learner.answer(await content.add_question())
-    await learner.answer(await content.add_daily_question(TODAY), WRONG_INDEX, mode="daily")
+    await learner.answer_question(await content.add_question())
+    await learner.answer_question(
+        await content.add_daily_question(TODAY), WRONG_INDEX, mode="daily"
+    )
 
     progress = await learner.get_json("/progress")
 
@@ -53,15 +55,15 @@ async def test_section_without_a_mistake_is_not_listed(learner, content):
 
 
 async def test_section_with_two_answers_is_not_listed(learner, content):
-    await learner.answer_all(await content.add_questions(2), WRONG_INDEX)
+    await learner.answer_questions(await content.add_questions(2), WRONG_INDEX)
 
     assert await list_low_accuracy_ids(learner) == []
 
 
 async def test_resume_point_is_in_the_chapter_last_studied(subscriber, content, clock):
-    await subscriber.answer((await content.add_questions(3, chapter=2))[0])
+    await subscriber.answer_question((await content.add_questions(3, chapter=2))[0])
     clock.advance(minutes=1)
-    await subscriber.answer_all((await content.add_questions(3, chapter=1))[:2])
+    await subscriber.answer_questions((await content.add_questions(3, chapter=1))[:2])
 
     assert await get_resume(subscriber) == {"chapterId": "01", "resumeIndex": 2}
 
@@ -69,7 +71,7 @@ async def test_resume_point_is_in_the_chapter_last_studied(subscriber, content, 
 async def test_resume_point_moves_to_the_next_chapter_at_the_end(subscriber, content):
     await content.add_question(chapter=2)
 
-    await subscriber.answer(await content.add_question(chapter=1))
+    await subscriber.answer_question(await content.add_question(chapter=1))
 
     assert await get_resume(subscriber) == {"chapterId": "02", "resumeIndex": 0}
 
@@ -77,6 +79,6 @@ async def test_resume_point_moves_to_the_next_chapter_at_the_end(subscriber, con
 async def test_resume_point_is_never_in_a_locked_chapter(learner, content):
     await content.add_question(chapter=1)
 
-    await learner.answer((await content.add_questions(3, chapter=2))[0])
+    await learner.answer_question((await content.add_questions(3, chapter=2))[0])
 
     assert await get_resume(learner) == {"chapterId": "01", "resumeIndex": 0}

@@ -16,13 +16,13 @@ async def get_reasons(learner):
 async def test_wrong_or_timed_out_answer_adds_an_item(learner, content, chosen_index):
     question_id = await content.add_question()
 
-    await learner.answer(question_id, chosen_index)
+    await learner.answer_question(question_id, chosen_index)
 
     assert await get_reasons(learner) == {question_id: "wrong"}
 
 
 async def test_correct_answer_adds_no_item(learner, content):
-    await learner.answer(await content.add_question())
+    await learner.answer_question(await content.add_question())
 
     assert await get_reasons(learner) == {}
 
@@ -30,10 +30,10 @@ async def test_correct_answer_adds_no_item(learner, content):
 async def test_replayed_attempt_does_not_restore_a_removed_item(learner, content):
     question_id = await content.add_question()
     attempt = learner.build_attempt(question_id, WRONG_INDEX)
-    await learner.upload(attempt)
+    await learner.upload_attempts(attempt)
     await learner.delete(f"/review/{question_id}")
 
-    await learner.upload(attempt)
+    await learner.upload_attempts(attempt)
 
     assert await get_reasons(learner) == {}
 
@@ -51,14 +51,14 @@ async def test_wrong_replaces_lucky(learner, content):
     question_id = await content.add_question()
     await learner.put(f"/review/{question_id}", json={"reason": "lucky"})
 
-    await learner.answer(question_id, WRONG_INDEX)
+    await learner.answer_question(question_id, WRONG_INDEX)
 
     assert await get_reasons(learner) == {question_id: "wrong"}
 
 
 async def test_lucky_does_not_replace_wrong(learner, content):
     question_id = await content.add_question()
-    await learner.answer(question_id, WRONG_INDEX)
+    await learner.answer_question(question_id, WRONG_INDEX)
 
     await learner.put(f"/review/{question_id}", json={"reason": "lucky"})
 
@@ -71,7 +71,7 @@ async def test_removing_an_absent_item_succeeds(learner):
 
 async def test_removal_keeps_the_item_of_another_learner(learner, subscriber, content):
     question_id = await content.add_question()
-    await subscriber.answer(question_id, WRONG_INDEX)
+    await subscriber.answer_question(question_id, WRONG_INDEX)
 
     await learner.delete(f"/review/{question_id}")
 
@@ -92,7 +92,7 @@ async def test_list_needs_an_entitlement(learner):
 
 async def test_archived_question_leaves_the_list_and_the_count(subscriber, content):
     question_id = await content.add_question()
-    await subscriber.answer(question_id, WRONG_INDEX)
+    await subscriber.answer_question(question_id, WRONG_INDEX)
 
     await content.update_question(question_id, status="archived")
 
@@ -104,10 +104,10 @@ async def test_correct_answer_in_review_keeps_the_item_and_records_the_time(
     subscriber, content, clock
 ):
     question_id = await content.add_daily_question(TODAY)
-    await subscriber.answer(question_id, WRONG_INDEX, mode="daily")
+    await subscriber.answer_question(question_id, WRONG_INDEX, mode="daily")
     clock.advance(hours=1)
 
-    await subscriber.answer(question_id, mode="review")
+    await subscriber.answer_question(question_id, mode="review")
 
     (item,) = await subscriber.get_json("/review")
     assert datetime.fromisoformat(item["lastCorrectAt"]) == clock.now

@@ -29,18 +29,18 @@ def read_question(plan_file):
 
 
 @pytest.fixture
-def preview(engine, clock):
-    async def preview_file(data):
+def preview_file(engine, clock):
+    async def run_preview(data):
         async with engine.begin() as connection:
             return await preview_import(connection, data, clock.now)
 
-    return preview_file
+    return run_preview
 
 
 @pytest.fixture
-def apply(engine, clock):
-    async def apply_file(data, fingerprint=None):
+def apply_file(engine, clock):
+    async def run_apply(data, fingerprint=None):
         async with engine.begin() as connection:
             return await apply_import(connection, data, clock.now, fingerprint)
 
-    return apply_file
+    return run_apply

@@ -19,36 +19,36 @@ from tests.support.questions import DAILY_VALUES, build_question
 from tests.support.spreadsheets import save_workbook
 
 FORMULA_CHOICES = ["=1+1", "-ing", "＠A1"]
-AWKWARD_TEXTS = st.sampled_from(
+EDGE_CASE_TEXTS = st.sampled_from(
     ["1", "2", "①", "②", "a", "B", "イ", "TRUE", "'-ing", "#N/A", "2027/1/5", "=A1"]
 ) | st.text("'\"=-+@,;\t\n <&aé〜語😀", min_size=1, max_size=6)
 
 
 @pytest.fixture
-def export(engine):
-    async def export_file(file_format, locale="ja"):
+def export_file(engine):
+    async def run_export(file_format, locale="ja"):
         async with engine.connect() as connection:
             return await export_questions(connection, file_format, locale)
 
-    return export_file
+    return run_export
 
 
 @pytest.mark.parametrize(("file_format", "locale"), [("csv", "en"), ("xlsx", "ja")])
 async def test_unchanged_export_of_the_shipped_bank_changes_nothing(
-    engine, config, clock, export, apply, file_format, locale
+    engine, config, clock, export_file, apply_file, file_format, locale
 ):
     async with engine.begin() as connection:
         first_date = TODAY - timedelta(days=30)
         await seed_content(connection, config.audio_directory, first_date, clock.now)
 
-    plan = await apply(await export(file_format, locale))
+    plan = await apply_file(await export_file(file_format, locale))
 
     assert (plan.questions, plan.unchanged_count) == ([], 660)
 
 
 @pytest.mark.parametrize("file_format", ["csv", "xlsx"])
 @settings(max_examples=50, deadline=None)
-@given(choices=st.lists(AWKWARD_TEXTS, min_size=3, max_size=3), correct_index=st.integers(0, 2))
+@given(choices=st.lists(EDGE_CASE_TEXTS, min_size=3, max_size=3), correct_index=st.integers(0, 2))
 def test_any_choices_survive_a_round_trip(file_format, choices, correct_index):
     try:
         question = build_question(
@@ -63,33 +63,33 @@ def test_any_choices_survive_a_round_trip(file_format, choices, correct_index):
     assert (plan.errors, plan.unchanged_count) == ([], 1)
 
 
-async def test_export_saved_again_as_cp932_changes_nothing(content, export, preview):
+async def test_export_saved_again_as_cp932_changes_nothing(content, export_file, preview_file):
     await content.add_question(explanation="「〜する」\n\n- 例")
 
-    plan = await preview((await export("csv")).decode("utf-8-sig").encode("cp932"))
+    plan = await preview_file((await export_file("csv")).decode("utf-8-sig").encode("cp932"))
 
     assert plan.unchanged_count == 1
 
 
-async def test_drafts_and_archived_questions_keep_their_status(content, export, preview):
+async def test_drafts_and_archived_questions_keep_their_status(content, export_file, preview_file):
     await content.add_question(status="draft")
     await content.add_question(status="archived")
 
-    assert (await preview(await export("csv"))).unchanged_count == 2
+    assert (await preview_file(await export_file("csv"))).unchanged_count == 2
 
 
-async def test_csv_cells_never_start_a_formula(content, export):
+async def test_csv_cells_never_start_a_formula(content, export_file):
     await content.add_question(choices=FORMULA_CHOICES)
 
-    (row,) = csv.DictReader(io.StringIO((await export("csv")).decode("utf-8-sig")))
+    (row,) = csv.DictReader(io.StringIO((await export_file("csv")).decode("utf-8-sig")))
 
     assert [row["選択肢1"], row["選択肢2"], row["選択肢3"]] == ["'=1+1", "'-ing", "'＠A1"]
 
 
-async def test_workbook_cells_are_text(content, export):
+async def test_workbook_cells_are_text(content, export_file):
     await content.add_question(choices=FORMULA_CHOICES)
 
-    (cells,) = load_workbook(io.BytesIO(await export("xlsx"))).active["G2:I2"]
+    (cells,) = load_workbook(io.BytesIO(await export_file("xlsx"))).active["G2:I2"]
 
     assert [cell.value for cell in cells] == FORMULA_CHOICES
     assert {(cell.data_type, cell.number_format) for cell in cells} == {("s", "@")}

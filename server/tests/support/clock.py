@@ -4,6 +4,8 @@ from santaku.clock import JST
 
 START_TIME = datetime(2027, 1, 21, 12, 0, tzinfo=JST)
 TODAY = START_TIME.date()
+YESTERDAY = TODAY - timedelta(days=1)
+TOMORROW = TODAY + timedelta(days=1)
 
 
 def parse_jst(text):

@@ -38,7 +38,7 @@ class ConsolePage:
             button for button in buttons if label == button.get("aria-label", button.text.strip())
         )
 
-    async def submit(self, label, values=None, *, files=None, within="body"):
+    async def submit_form(self, label, values=None, *, files=None, within="body"):
         """Press the button `label` after entering `values` into its form."""
         button = self.find_button(label, within)
         form_id = button.get("form")
@@ -65,11 +65,11 @@ class Browser(ApiClient):
     def __init__(self, app, language="en"):
         super().__init__(app, follow_redirects=True, headers={"Accept-Language": language})
 
-    async def open(self, path):
+    async def open_page(self, path):
         return ConsolePage(self, await self.get(f"/admin{path}"))
 
     async def request_code(self, email, path="/"):
-        return await (await self.open(path)).submit("Send code", {"email": email})
+        return await (await self.open_page(path)).submit_form("Send code", {"email": email})
 
 
 async def register_editor(app, email=EDITOR_EMAIL):
@@ -82,5 +82,5 @@ async def sign_in_editor(app, email=EDITOR_EMAIL):
     browser = Browser(app)
     page = await browser.request_code(email)
     code = app.state.context.integrations.mail_sender.find_code(email)
-    await page.submit("Sign in", {"code": code})
+    await page.submit_form("Sign in", {"code": code})
     return browser

@@ -22,7 +22,9 @@ class DatabaseProxy:
         return url.render_as_string(hide_password=False)
 
     async def start(self):
-        self.server = await asyncio.start_server(self.accept, "127.0.0.1", self.listen_port)
+        self.server = await asyncio.start_server(
+            self.accept_connection, "127.0.0.1", self.listen_port
+        )
         self.listen_port = self.server.sockets[0].getsockname()[1]
 
     async def stop(self):
@@ -32,7 +34,7 @@ class DatabaseProxy:
         await asyncio.gather(*self.tasks, return_exceptions=True)
         await self.server.wait_closed()
 
-    async def accept(self, client_reader, client_writer):
+    async def accept_connection(self, client_reader, client_writer):
         if self.host.startswith("/"):
             reader, writer = await asyncio.open_unix_connection(f"{self.host}/.s.PGSQL.{self.port}")
         else:

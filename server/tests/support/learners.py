@@ -37,17 +37,19 @@ class LearnerClient(ApiClient):
             **fields,
         }
 
-    async def upload(self, *attempts):
+    async def upload_attempts(self, *attempts):
         """Upload one batch and return its statuses."""
         response = await self.post("/attempts", json={"attempts": attempts})
         return [result["status"] for result in response.raise_for_status().json()]
 
-    async def answer(self, question_id, chosen_index=CORRECT_INDEX, **fields):
-        (status,) = await self.upload(self.build_attempt(question_id, chosen_index, **fields))
+    async def answer_question(self, question_id, chosen_index=CORRECT_INDEX, **fields):
+        (status,) = await self.upload_attempts(
+            self.build_attempt(question_id, chosen_index, **fields)
+        )
         return status
 
-    async def answer_all(self, question_ids, chosen_index=CORRECT_INDEX, **fields):
-        return await self.upload(
+    async def answer_questions(self, question_ids, chosen_index=CORRECT_INDEX, **fields):
+        return await self.upload_attempts(
             *(
                 self.build_attempt(question_id, chosen_index, **fields)
                 for question_id in question_ids
