@@ -16,6 +16,8 @@ export interface ResumeTarget {
   resumeIndex: number;
 }
 
+type ResumeStage = 'start' | 'continue' | 'repeat';
+
 export type AnswerCounts = Pick<Chapter, 'answeredCount' | 'correctCount'>;
 
 /** Answering a question and reading its explanation. */
@@ -48,6 +50,11 @@ export function findResumeTarget(
   const chapter = openChapters.find(({ id }) => id === resume?.chapterId) ?? openChapters[0];
   if (!chapter) return null;
   return { chapter, resumeIndex: chapter.id === resume?.chapterId ? resume.resumeIndex : 0 };
+}
+
+export function getResumeStage({ chapter, resumeIndex }: ResumeTarget): ResumeStage {
+  if (resumeIndex > 0) return 'continue';
+  return chapter.answeredCount === chapter.questionCount ? 'repeat' : 'start';
 }
 
 export function estimateMinutes(questionCount: number): number {

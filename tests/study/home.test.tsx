@@ -143,6 +143,20 @@ describe('starting a run', () => {
     await expectRunStart('in room 2-19', 12);
   });
 
+  test('a finished chapter shows its full progress and starts again at question 1', async () => {
+    await renderStudyApp({
+      arrange: (app) => {
+        app.api.dailyQuestions = [];
+        storeAttempts(app, 'chapter-1', Array(30).fill(true));
+      },
+    });
+    expect(await screen.findByLabelText('30 of 30 done')).toBeVisible();
+
+    await pressButton('Go through it again');
+
+    await expectRunStart('in room 1-1', 30);
+  });
+
   test('the mixed drill asks 20 questions', async () => {
     await renderStudyApp();
 

@@ -9,7 +9,7 @@ import { Chip } from '@/components/ui/Chip';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { IconTile } from '@/components/ui/IconTile';
 import { ProgressRing } from '@/components/ui/ProgressRing';
-import { estimateMinutes, type ResumeTarget } from '@/domain/chapterRun';
+import { estimateMinutes, getResumeStage, type ResumeTarget } from '@/domain/chapterRun';
 import { preventWordBreaks } from '@/domain/lineBreaks';
 import { formatChapterTitle } from '@/lib/format';
 import { useTranslation } from '@/lib/i18n';
@@ -27,7 +27,7 @@ interface ContinueCardProps {
 }
 
 export function ContinueCard({
-  target: { chapter, resumeIndex },
+  target,
   isHero,
   isPending,
   onPress,
@@ -36,10 +36,12 @@ export function ContinueCard({
   const translator = useTranslation();
   const { t } = translator;
   const isNarrow = useTextSpace() !== 'regular';
+  const { chapter, resumeIndex } = target;
   const title = formatChapterTitle(chapter, translator);
-  const stage = resumeIndex > 0 ? 'continue' : 'start';
+  const stage = getResumeStage(target);
   const actionLabel = t(`home.resume.${stage}Action`, { number: resumeIndex + 1 });
-  const remainingCount = chapter.questionCount - resumeIndex;
+  const finishedCount = stage === 'repeat' ? chapter.questionCount : resumeIndex;
+  const remainingCount = chapter.questionCount - finishedCount;
   const isTitleLarge = !isNarrow && title.length <= MAX_LARGE_TITLE_LENGTH;
 
   if (!isHero) {
@@ -62,20 +64,25 @@ export function ContinueCard({
             {preventWordBreaks(title)}
           </AppText>
           <AppText variant="note" color="onHeroSecondary">
-            {t('home.resume.remaining', {
-              count: remainingCount,
-              minutes: estimateMinutes(remainingCount),
-            })}
+            {stage === 'repeat'
+              ? t('study.correctOfAnswered', {
+                  answeredCount: chapter.answeredCount,
+                  correctCount: chapter.correctCount,
+                })
+              : t('home.resume.remaining', {
+                  count: remainingCount,
+                  minutes: estimateMinutes(remainingCount),
+                })}
           </AppText>
         </View>
         <ProgressRing
-          fraction={resumeIndex / chapter.questionCount}
+          fraction={finishedCount / chapter.questionCount}
           size={80}
           strokeWidth={8}
-          label={t('home.resume.position', { count: resumeIndex, total: chapter.questionCount })}
+          label={t('home.resume.position', { count: finishedCount, total: chapter.questionCount })}
         >
           <AppText variant="title2" color="onHero" isNumeric allowFontScaling={false}>
-            {resumeIndex}
+            {finishedCount}
           </AppText>
           <AppText
             variant="caption"

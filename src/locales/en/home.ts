@@ -14,9 +14,11 @@ export const home: Translation<typeof ja> = {
   resume: {
     continueLabel: 'Continue',
     startLabel: 'Up next',
+    repeatLabel: 'All answered',
     remaining: '%{count} left · about %{minutes} min',
     continueAction: 'Resume from question %{number}',
     startAction: 'Start from question 1',
+    repeatAction: 'Go through it again',
     position: '%{count} of %{total} done',
   },
   practice: { total: '%{count} so far', unsolved: '%{count} to solve', empty: 'One a day' },

@@ -11,13 +11,15 @@ export const home = {
   resume: {
     continueLabel: '前回のつづき',
     startLabel: '次はここから',
+    repeatLabel: '全問解答済み',
     remaining: '残り%{count}問・約%{minutes}分',
     continueAction: '%{number}問目から再開',
     startAction: '1問目からはじめる',
+    repeatAction: 'もう1周する',
     position: '%{total}問中%{count}問まで終了',
   },
   practice: {
-    total: 'これまでの%{count}問',
+    total: '全%{count}問',
     unsolved: '未解答 %{count}問',
     empty: '毎日1問ずつ追加',
   },
