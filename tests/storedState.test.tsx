@@ -5,7 +5,6 @@ import { ACTIVE_ENTITLEMENT } from '../dev/api/fixtures';
 import { renderApp } from './support/renderApp';
 import { findButton, findHome } from './support/screens';
 
-
 // These are literal values that phones hold. A new format needs a migration, not an edit here.
 const storeVersion1 = (key, state) =>
   AsyncStorage.setItem(key, JSON.stringify({ state, version: 1 }));

@@ -77,7 +77,7 @@ class Device {
 
   answerQuestion({ questionId }) {
     const msTaken = ++this.sequenceNumber;
-    const question = { id: questionId, correctIndex: 0 };
+    const question = { id: questionId, choices: ['a', 'b', 'c'], correctIndex: 0 };
     enqueueAttempt({ question, chosenIndex: 1, msTaken, mode: 'order' });
     if (!REFUSED_QUESTION_IDS.includes(questionId)) this.expectWrite(`attempt ${msTaken}`);
   }

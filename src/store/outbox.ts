@@ -48,7 +48,7 @@ function appendEntry(entry: OutboxEntry): void {
 }
 
 interface AttemptInput extends Pick<Attempt, 'chosenIndex' | 'msTaken' | 'mode' | 'isRetry'> {
-  question: Pick<Question, 'id' | 'correctIndex'>;
+  question: Pick<Question, 'id' | 'choices' | 'correctIndex'>;
 }
 
 /** Creates the attempt's id, so call it once per answer. */
@@ -66,6 +66,7 @@ export function enqueueAttempt({
     attempt: {
       questionId: question.id,
       chosenIndex,
+      chosenText: chosenIndex === null ? null : question.choices[chosenIndex],
       msTaken: Math.round(msTaken),
       mode,
       isRetry,

@@ -13,7 +13,7 @@ import {
 import { flushOutbox } from './outboxFlush';
 import { scheduleOutboxFlushes } from './outboxScheduler';
 
-const QUESTION = { id: 'chapter-1-question-1', correctIndex: 1 };
+const QUESTION = { id: 'chapter-1-question-1', choices: ['a', 'b', 'c'], correctIndex: 1 };
 
 let api;
 

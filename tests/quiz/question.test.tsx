@@ -67,6 +67,7 @@ describe('question', () => {
       {
         questionId: 'chapter-1-question-1',
         chosenIndex: 0,
+        chosenText: WRONG_CHOICE,
         msTaken: 3200,
         mode: 'random',
         isRetry: false,

@@ -18,6 +18,8 @@ class Attempt(ApiModel):
     question_id: ContentId
     chosen_index: Annotated[int, Field(ge=0, le=2)] | None
     """Null is a timeout."""
+    chosen_text: str | None = None
+    """Finds the choice again if an editor has reordered the choices since the app loaded them."""
     ms_taken: Annotated[int, Field(ge=0, le=MAX_MS_TAKEN)]
     mode: AttemptMode
     created_at: AwareDatetime

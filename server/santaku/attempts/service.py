@@ -16,17 +16,24 @@ MAX_ATTEMPT_AGE = timedelta(days=365)
 STORE_ATTEMPTS = text(files(__package__).joinpath("store_attempts.sql").read_text("utf-8"))
 
 
+def find_chosen_index(attempt: Attempt, question: Question) -> int | None:
+    if attempt.chosen_index is not None and attempt.chosen_text in question.choices:
+        return question.choices.index(attempt.chosen_text)
+    return attempt.chosen_index
+
+
 def build_batch_row(
     learner: Learner, attempt: Attempt, question: Question, batch_index: int
 ) -> dict[str, object]:
     created_at = max(min(attempt.created_at, learner.now), learner.now - MAX_ATTEMPT_AGE)
     created_at = created_at.astimezone(learner.timezone)
+    chosen_index = find_chosen_index(attempt, question)
     return {
         "batch_index": batch_index,
         "id": attempt.id,
         "question_id": question.id,
-        "chosen_index": attempt.chosen_index,
-        "correct": attempt.chosen_index == question.correct_index,
+        "chosen_index": chosen_index,
+        "correct": chosen_index == question.correct_index,
         "ms_taken": attempt.ms_taken,
         "mode": attempt.mode,
         "created_at": created_at,

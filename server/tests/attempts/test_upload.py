@@ -25,6 +25,22 @@ async def test_server_computes_correctness(learner, content, engine, chosen_inde
     assert await load_column(engine, AttemptRecord.correct) == [expected]
 
 
+async def test_answer_follows_its_text_when_the_choices_were_reordered(learner, content, engine):
+    question_id = await content.add_question()
+    attempt = learner.build_attempt(question_id, CORRECT_INDEX, chosenText="takes")
+    await content.update_question(question_id, choices=["takes", "take", "taking"], correct_index=0)
+
+    await learner.upload(attempt)
+
+    assert await load_column(engine, AttemptRecord.correct) == [True]
+
+
+async def test_answer_keeps_its_index_when_its_text_was_corrected(learner, content, engine):
+    await learner.answer(await content.add_question(), CORRECT_INDEX, chosenText="taeks")
+
+    assert await load_column(engine, AttemptRecord.correct) == [True]
+
+
 async def test_repeated_upload_is_a_duplicate(learner, content):
     attempt = learner.build_attempt(await content.add_question())
 
