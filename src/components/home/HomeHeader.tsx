@@ -13,16 +13,20 @@ import { useTheme } from '@/lib/theme';
 export function HomeHeader({ trailing }: { trailing: ReactNode }): ReactElement {
   const { tw } = useTheme();
   const { t, locale } = useTranslation();
-  const isNarrow = useTextSpace() !== 'regular';
+  const textSpace = useTextSpace();
   const now = useNow();
   return (
     <View style={tw`flex-row items-center gap-2.5 pb-1 pt-3`}>
-      <Mark />
+      {textSpace !== 'minimal' && <Mark />}
       <View style={tw`flex-1`}>
         <AppText variant="caption" color="textSecondary">
           {formatDate(now, 'monthDayWeekday', locale)}
         </AppText>
-        <AppText role="heading" variant={isNarrow ? 'label' : 'title2'} weight="heavy">
+        <AppText
+          role="heading"
+          variant={textSpace === 'regular' ? 'title2' : 'label'}
+          weight="heavy"
+        >
           {t(`home.greeting.${getDayPeriod(now)}`)}
         </AppText>
       </View>

@@ -37,6 +37,7 @@ export function PaywallHero({ onClose, action }: PaywallHeroProps): ReactElement
       <AppText
         role="heading"
         variant="title2"
+        maxFontSizeMultiplier={1.6}
         color="onHero"
         style={!isCompact && tw`text-[25px] leading-9`}
       >

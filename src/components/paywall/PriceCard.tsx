@@ -18,7 +18,7 @@ export function PriceCard({ offer: { price, isTrialEligible } }: { offer: Offer 
   return (
     <Card variant="selected" style={tw`gap-3 py-3`}>
       <View style={tw`flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1`}>
-        <View accessible style={tw`flex-row flex-wrap items-baseline gap-x-1`}>
+        <View accessible style={tw`max-w-full flex-row flex-wrap items-baseline gap-x-1`}>
           <AppText variant="title1" isNumeric style={tw`text-[32px] leading-10`}>
             {price}
           </AppText>

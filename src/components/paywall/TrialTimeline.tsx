@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { formatDate } from '@/lib/format';
 import { useTranslation } from '@/lib/i18n';
 import { useTheme } from '@/lib/theme';
@@ -22,16 +23,19 @@ export function TrialTimeline({ price }: { price: string }): ReactElement {
   const { tw, colors } = useTheme();
   const { t, locale } = useTranslation();
   const [chargeDate] = useState(() => addDays(new Date(), TRIAL_DAYS));
+  const isRow = !useIsLargeText();
   return (
-    <View style={tw`-mx-2 flex-row`}>
-      <LinearGradient
-        colors={[colors.accent, colors.surfaceMuted]}
-        start={{ x: 0.1, y: 0 }}
-        end={{ x: 0.5, y: 0 }}
-        style={tw`absolute left-1/6 right-1/6 top-3.5 h-1`}
-      />
+    <View style={isRow ? tw`-mx-2 flex-row` : tw`gap-4`}>
+      {isRow && (
+        <LinearGradient
+          colors={[colors.accent, colors.surfaceMuted]}
+          start={{ x: 0.1, y: 0 }}
+          end={{ x: 0.5, y: 0 }}
+          style={tw`absolute left-1/6 right-1/6 top-3.5 h-1`}
+        />
+      )}
       {STEPS.map(({ name, icon, tone }) => (
-        <View key={name} accessible style={tw`flex-1 items-center gap-0.5`}>
+        <View key={name} accessible style={tw.style('items-center gap-0.5', { 'flex-1': isRow })}>
           <View
             style={tw`mb-1 h-8 w-8 items-center justify-center rounded-full bg-${tone.background}`}
           >

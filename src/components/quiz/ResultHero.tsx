@@ -36,7 +36,7 @@ export function ResultHero({ title, score }: ResultHeroProps): ReactElement {
           {isCelebrated && <Confetti />}
           <ScoreRing percent={score.percent} size={isCompact ? 'medium' : 'large'} />
         </View>
-        <View style={tw`flex-row items-end self-stretch px-1 ${isCompact ? '-mt-5' : '-mt-1'}`}>
+        <View style={tw`flex-row items-end self-stretch px-1 ${isCompact ? '-mt-3' : '-mt-1'}`}>
           <Mascot
             height={66}
             color="mint"
@@ -50,7 +50,7 @@ export function ResultHero({ title, score }: ResultHeroProps): ReactElement {
             color="onHero"
             numberOfLines={1}
             adjustsFontSizeToFit
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={1.1}
             style={tw`flex-1 pb-5 text-center text-[26px]`}
           >
             {headline}

@@ -93,7 +93,12 @@ function OpenSheet({
         >
           {!isHeaderHidden && (
             <View style={tw`flex-row items-center gap-3`}>
-              <AppText role="heading" variant="title1" style={tw`flex-1 text-[24px] leading-8`}>
+              <AppText
+                role="heading"
+                variant="title1"
+                maxFontSizeMultiplier={1.4}
+                style={tw`flex-1 text-[24px] leading-8`}
+              >
                 {title}
               </AppText>
               <IconButton icon="close" label={t('common.close')} onPress={onClose} />

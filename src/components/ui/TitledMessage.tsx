@@ -15,7 +15,7 @@ export function TitledMessage({ illustration, title, message }: TitledMessagePro
   const { tw } = useTheme();
   const isNarrow = useIsNarrowScreen();
   return (
-    <View style={tw`-mx-2 gap-2`}>
+    <View style={tw`-mx-1 gap-2`}>
       <View style={tw`mb-1 items-center`}>{illustration}</View>
       <AppText
         role="heading"
