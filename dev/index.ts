@@ -32,6 +32,7 @@ function getApiBaseUrl(): string {
 const baseUrl = (isBrowser && localStorage.getItem(API_URL_KEY)) || getApiBaseUrl();
 const fakes = createFakes();
 globalThis.santakuFakes = fakes;
+void fakes.push.loadPermission();
 
 const services: Services = {
   ...fakes,

@@ -1,4 +1,4 @@
-import { openPaywall } from './support/accountScreens';
+import { openPaywall, openTab } from './support/accountScreens';
 import { clickButton } from './support/quiz';
 import { expect, test } from './support/test';
 
@@ -37,4 +37,29 @@ test('the developer panel makes the store decline a purchase', async ({ page, si
   await clickButton(page, 'Start 3-day free trial');
 
   await expect(page.getByText(/payment method/)).toBeVisible();
+});
+
+test('the developer panel expires a subscription', async ({ page, signIn }) => {
+  await signIn();
+  await openPaywall(page);
+  await clickButton(page, 'Start 3-day free trial');
+  await openTab(page, 'Settings');
+  await openPanel(page);
+
+  await clickButton(page, 'Expire the subscription (then Restore)');
+  await clickButton(page, 'Restore purchases');
+
+  await openTab(page, 'Home');
+  await expect(page.getByRole('button', { name: /^Chapter 2: .*Locked$/ })).toBeVisible();
+});
+
+test('the notification permission survives a reload', async ({ page, signIn }) => {
+  await signIn();
+  await openPanel(page);
+  await page.getByRole('radio', { name: 'denied' }).click();
+
+  await page.reload();
+
+  await openTab(page, 'Settings');
+  await expect(page.getByText('Notifications off in system settings')).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { subYears } from 'date-fns';
 import { randomUUID } from 'expo-crypto';
 
 import { BillingError } from '@/services/billing';
@@ -50,16 +51,24 @@ export class FakeBilling implements BillingService {
     return AsyncStorage.getItem(RECEIPT_KEY);
   }
 
-  /** The server learns of it with the next Restore. */
-  async cancelRenewal(): Promise<void> {
-    const receipt = await this.currentReceipt();
-    if (receipt !== null) {
-      await this.saveReceipt({ ...(JSON.parse(receipt) as FakeReceipt), autoRenew: false });
-    }
+  cancelRenewal(): Promise<void> {
+    return this.updateReceipt({ autoRenew: false });
+  }
+
+  expireSubscription(): Promise<void> {
+    const startedAt = subYears(new Date(), 1).toISOString();
+    return this.updateReceipt({ autoRenew: false, startedAt });
   }
 
   resetStoreAccount(): Promise<void> {
     return AsyncStorage.removeItem(RECEIPT_KEY);
+  }
+
+  /** The server learns of `changes` with the next Restore. */
+  private async updateReceipt(changes: Partial<FakeReceipt>): Promise<void> {
+    const receipt = await this.currentReceipt();
+    if (receipt === null) throw new Error('The store account has no purchase.');
+    await this.saveReceipt({ ...(JSON.parse(receipt) as FakeReceipt), ...changes });
   }
 
   private async saveReceipt(receipt: FakeReceipt): Promise<string> {

@@ -30,6 +30,7 @@ export function DeveloperPanel({ fakes, onClose }: DeveloperPanelProps): ReactEl
     'Tap today’s notification': () => tapDailyNotification(fakes, 0),
     'Tap yesterday’s notification': () => tapDailyNotification(fakes, 1),
     'Cancel the renewal (then Restore)': () => fakes.billing.cancelRenewal(),
+    'Expire the subscription (then Restore)': () => fakes.billing.expireSubscription(),
     'Reset the store account': () => fakes.billing.resetStoreAccount(),
   };
 

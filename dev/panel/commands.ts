@@ -23,7 +23,7 @@ export function setStoreBehavior({ billing }: Fakes, behavior: StoreBehavior): v
 }
 
 export function setPushPermission({ push }: Fakes, permission: PermissionStatus): void {
-  push.permission = permission;
+  void push.savePermission(permission);
   simulateForeground();
 }
 
