@@ -22,6 +22,12 @@ async def test_today_changes_at_midnight_jst(editor, clock):
     assert (await list_warned_dates(editor))[0] == "2027-01-22"
 
 
+async def test_marks_an_upcoming_day_whose_question_has_no_audio(editor, content):
+    await content.add_daily_question(TODAY + timedelta(days=1))
+
+    assert (await editor.open_page("/")).list_texts(".upcoming-date ~ .chip") == ["Missing audio"]
+
+
 async def test_counts_audio_problems_and_open_reports(editor, content, learner):
     question_id, _ = await content.add_questions(2)
     await content.add_question(audio_filename="a.mp3", audio_sentence="Old.")

@@ -15,7 +15,7 @@
 <a class="card list-row counter" href="{{ url }}">
   <span class="icon-tile {{ 'warning' if count else 'success' }}">{{ ui.icon(icon) }}</span>
   <span class="grow">{{ label }}</span>
-  <span class="number">{{ count }}</span>
+  <span class="number">{{ "{:,}".format(count) }}</span>
 </a>
 {% endmacro %}
 
@@ -62,6 +62,7 @@
         <time class="upcoming-date" datetime="{{ day.date }}">{{ page.format_date(day.date) }}</time>
         {% if day.question %}
           <a class="title-link grow" href="/admin/schedule/{{ day.date }}">{{ day.question.grammar_point }}</a>
+          {% if day.question.audio_state != "current" %}{{ questions.audio_chip(day.question.audio_state) }}{% endif %}
         {% else %}
           <p class="row spread grow">
             <strong class="row">{{ ui.icon("warning") }}{{ t("schedule.empty_day") }}</strong>

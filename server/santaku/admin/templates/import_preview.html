@@ -13,7 +13,7 @@
 <li class="card list-row tally">
   <span class="icon-tile {{ tone if count else 'neutral' }}">{{ ui.icon(icon) }}</span>
   <span class="grow">{{ t("import.counts." ~ name) }}</span>
-  <span class="number">{{ count }}</span>
+  <span class="number">{{ "{:,}".format(count) }}</span>
 </li>
 {% endmacro %}
 
