@@ -10,7 +10,7 @@ export const builder: Translation<typeof ja> = {
   addHint: 'Adds the word to your sentence',
   removeHint: 'Removes the word from your sentence',
   misplacedWord: '%{word}, misplaced',
-  misplacedNote: 'Red words are misplaced',
+  misplacedNote: 'The example puts red words elsewhere',
   clear: 'Clear',
   check: 'Check',
   empty: { title: 'This chapter has no sentences yet', message: 'Try another chapter for now.' },

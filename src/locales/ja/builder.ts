@@ -7,7 +7,7 @@ export const builder = {
   addHint: '英文の最後に加えます',
   removeHint: '英文から外します',
   misplacedWord: '%{word}、位置が違います',
-  misplacedNote: '赤い単語の位置が違います',
+  misplacedNote: '赤い単語の位置が例文と違います',
   clear: 'やり直す',
   check: '答え合わせ',
   empty: { title: 'この章の例文は準備中です', message: 'ほかの章で試してみてください。' },
