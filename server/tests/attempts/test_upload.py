@@ -30,13 +30,13 @@ async def test_answer_follows_its_text_when_the_choices_were_reordered(learner, 
     attempt = learner.build_attempt(question_id, CORRECT_INDEX, chosenText="takes")
     await content.update_question(question_id, choices=["takes", "take", "taking"], correct_index=0)
 
-    await learner.upload(attempt)
+    await learner.upload_attempts(attempt)
 
     assert await load_column(engine, AttemptRecord.correct) == [True]
 
 
 async def test_answer_keeps_its_index_when_its_text_was_corrected(learner, content, engine):
-    await learner.answer(await content.add_question(), CORRECT_INDEX, chosenText="taeks")
+    await learner.answer_question(await content.add_question(), CORRECT_INDEX, chosenText="taeks")
 
     assert await load_column(engine, AttemptRecord.correct) == [True]
 
