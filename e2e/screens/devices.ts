@@ -1,13 +1,9 @@
-import type { CDPSession, Page } from '@playwright/test';
-
 export interface Device {
   width: number;
   height: number;
   /** The heights of the status bar and the home indicator. */
   insets: { top: number; bottom: number };
 }
-
-const INSET_DELAY_MS = 300;
 
 export const SMALL_PHONE: Device = { width: 320, height: 568, insets: { top: 20, bottom: 0 } };
 const MEDIUM_PHONE: Device = { width: 390, height: 844, insets: { top: 47, bottom: 34 } };
@@ -17,16 +13,4 @@ export const DEVICES = [SMALL_PHONE, MEDIUM_PHONE, LARGE_PHONE];
 
 export function formatDeviceSize({ width, height }: Device): string {
   return `${width}x${height}`;
-}
-
-/** The insets last for as long as `devtools` stays attached. */
-export async function emulateDevice(
-  page: Page,
-  devtools: CDPSession,
-  { width, height, insets }: Device,
-): Promise<void> {
-  await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets });
-  // A sheet reads the insets only when the window resizes, so they have to reach the app first.
-  await page.waitForTimeout(INSET_DELAY_MS);
-  await page.setViewportSize({ width, height });
 }

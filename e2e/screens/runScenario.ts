@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { CDPSession, Page } from '@playwright/test';
 import { I18n } from 'i18n-js';
 
 import type { Locale, Translate } from '@/lib/i18n';
@@ -7,7 +7,7 @@ import { en } from '@/locales/en';
 import { ja } from '@/locales/ja';
 
 import { expect, test, type SignIn } from '../support/test';
-import { emulateDevice, type Device } from './devices';
+import type { Device } from './devices';
 import type { Scenario, ScenarioContext } from './scenario';
 
 const COLOR_SCHEMES = ['dark', 'light'] as const;
@@ -67,6 +67,18 @@ export async function runScenario(
     openTab: (name) => page.getByRole('tab', { name: t(`study.tabs.${name}`) }).click(),
     inspectState,
   });
+}
+
+/** The insets last for as long as `devtools` stays attached. */
+async function emulateDevice(
+  page: Page,
+  devtools: CDPSession,
+  { width, height, insets }: Device,
+): Promise<void> {
+  await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  // A sheet reads the insets only when the window resizes, so they have to reach the app first.
+  await page.evaluate(waitForStableLayout, STABLE_LAYOUT_MS);
+  await page.setViewportSize({ width, height });
 }
 
 /** Retries, because react-native-web misses a change that coincides with a render. */

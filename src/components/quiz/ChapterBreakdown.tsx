@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import type { QuizRun } from '@/domain/quizSession';
 import { getChapterScores } from '@/domain/score';
 import { useChapters } from '@/hooks/useChapters';
@@ -17,6 +18,7 @@ export function ChapterBreakdown({ run }: { run: QuizRun }): ReactElement | null
   const translator = useTranslation();
   const { t } = translator;
   const { data: chapters } = useChapters();
+  const isLargeText = useIsLargeText();
   if (!chapters) return null;
 
   return (
@@ -36,7 +38,7 @@ export function ChapterBreakdown({ run }: { run: QuizRun }): ReactElement | null
               <AppText variant="label" style={tw`flex-1`}>
                 {title}
               </AppText>
-              <ProgressBar fraction={score.percent / 100} style={tw`w-1/5`} />
+              {!isLargeText && <ProgressBar fraction={score.percent / 100} style={tw`w-1/5`} />}
               <AppText variant="label" isNumeric style={tw`min-w-10 text-right`}>
                 {`${score.correctCount} / ${score.answeredCount}`}
               </AppText>

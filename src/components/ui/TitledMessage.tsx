@@ -16,7 +16,7 @@ export function TitledMessage({ illustration, title, message }: TitledMessagePro
   const isNarrow = useIsNarrowScreen();
   return (
     <View style={tw`-mx-1 gap-2`}>
-      <View style={tw`mb-1 items-center`}>{illustration}</View>
+      <View style={tw`mx-1 mb-1 items-center`}>{illustration}</View>
       <AppText
         role="heading"
         variant="title2"
