@@ -45,7 +45,6 @@ module.exports = defineConfig([
   },
   {
     files: ['index.ts', 'src/**'],
-    ignores: ['**/*.test.*'],
     rules: {
       'import/no-restricted-paths': ['error', { zones: [releaseZone, ...layerZones] }],
       'no-restricted-globals': [

@@ -1,17 +1,17 @@
 import { configureApi } from '@/api/client';
-
-import { IN_MEMORY_BASE_URL, InMemoryApi } from '../../dev/api/InMemoryApi';
-import { HttpError } from '../../dev/api/state';
-import { startSession } from './auth';
+import { startSession } from '@/store/auth';
 import {
   clearOutbox,
   enqueueAttempt,
   enqueueReviewAddition,
   enqueueReviewRemoval,
   getEntries,
-} from './outbox';
-import { flushOutbox } from './outboxFlush';
-import { scheduleOutboxFlushes } from './outboxScheduler';
+} from '@/store/outbox';
+import { flushOutbox } from '@/store/outboxFlush';
+import { scheduleOutboxFlushes } from '@/store/outboxScheduler';
+
+import { IN_MEMORY_BASE_URL, InMemoryApi } from '../dev/api/InMemoryApi';
+import { HttpError } from '../dev/api/state';
 
 const QUESTION = { id: 'chapter-1-question-1', choices: ['a', 'b', 'c'], correctIndex: 1 };
 

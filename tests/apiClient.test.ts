@@ -1,10 +1,10 @@
+import { configureApi } from '@/api/client';
+import { getChapter, listChapters } from '@/api/generated';
+import { fetchDailyQuestion } from '@/api/queries';
 import { getSession, startSession } from '@/store/auth';
 
-import { IN_MEMORY_BASE_URL, InMemoryApi } from '../../dev/api/InMemoryApi';
-import { HttpError } from '../../dev/api/state';
-import { configureApi } from './client';
-import { getChapter, listChapters } from './generated';
-import { fetchDailyQuestion } from './queries';
+import { IN_MEMORY_BASE_URL, InMemoryApi } from '../dev/api/InMemoryApi';
+import { HttpError } from '../dev/api/state';
 
 let api;
 

@@ -3,13 +3,13 @@ import { act, renderHook } from '@testing-library/react-native';
 
 import { configureApi } from '@/api/client';
 import { createQueryClient } from '@/api/queryClient';
+import { useHasAccess } from '@/hooks/useEntitlement';
+import { SessionContext } from '@/hooks/useSession';
 import { startSession } from '@/store/auth';
 import { cacheEntitlement } from '@/store/entitlement';
 
-import { ACTIVE_ENTITLEMENT } from '../../dev/api/fixtures';
-import { IN_MEMORY_BASE_URL, InMemoryApi } from '../../dev/api/InMemoryApi';
-import { useHasAccess } from './useEntitlement';
-import { SessionContext } from './useSession';
+import { ACTIVE_ENTITLEMENT } from '../dev/api/fixtures';
+import { IN_MEMORY_BASE_URL, InMemoryApi } from '../dev/api/InMemoryApi';
 
 const HOUR_MS = 3_600_000;
 
