@@ -3,7 +3,6 @@
 import asyncio
 import socket
 import sys
-from pathlib import Path
 
 import pytest
 import uvicorn
@@ -11,7 +10,6 @@ import uvicorn
 from tests.support.clock import TODAY
 from tests.support.content import WRONG_INDEX
 
-SCHEMATHESIS = Path(sys.executable).with_name("schemathesis")
 CHECKS = "not_a_server_error,content_type_conformance,response_schema_conformance"
 SESSION_ENDING_PATHS = "^/(auth/logout|account)$"
 
@@ -33,7 +31,9 @@ async def test_no_generated_request_fails(server_url, subscriber, content, tmp_p
     await content.add_daily_question(TODAY)
 
     process = await asyncio.create_subprocess_exec(
-        SCHEMATHESIS,
+        sys.executable,
+        "-m",
+        "schemathesis.cli",
         "run",
         f"{server_url}/openapi.json",
         f"--header=Authorization: {subscriber.headers['Authorization']}",

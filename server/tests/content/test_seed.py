@@ -14,13 +14,21 @@ TWO_DAILY_ENTRIES = [build_daily_entry("daily-001"), build_daily_entry("daily-00
 
 
 @pytest.fixture
-def seed_bank(engine, config, clock, tmp_path):
-    async def write_and_seed_bank(first_date=TODAY, **bank_options):
-        directory = write_bank(tmp_path, **bank_options)
+def seed_directory(engine, config, clock, tmp_path):
+    async def seed_written_bank(first_date):
         async with engine.begin() as connection:
             return await seed_content(
-                connection, config.audio_directory, first_date, clock.now, directory
+                connection, config.audio_directory, first_date, clock.now, tmp_path
             )
+
+    return seed_written_bank
+
+
+@pytest.fixture
+def seed_bank(seed_directory, tmp_path):
+    async def write_and_seed_bank(first_date=TODAY, **bank_options):
+        write_bank(tmp_path, **bank_options)
+        return await seed_directory(first_date)
 
     return write_and_seed_bank
 
@@ -38,8 +46,10 @@ async def test_seeding_again_changes_nothing(seed_bank, engine):
     assert await load_questions(engine) == questions
 
 
-async def test_simultaneous_seeds_add_each_question_once(seed_bank):
-    results = await asyncio.gather(seed_bank(), seed_bank(first_date=TOMORROW))
+async def test_simultaneous_seeds_add_each_question_once(seed_directory, tmp_path):
+    write_bank(tmp_path)
+
+    results = await asyncio.gather(seed_directory(TODAY), seed_directory(TOMORROW))
 
     assert sorted(result.added_count for result in results) == [0, 2]
 
