@@ -4,12 +4,10 @@ import { View } from 'react-native';
 import { LegalLinks } from '@/components/legal/LegalLinks';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
 import type { useProviderSignIn } from '@/hooks/useSignIn';
 import { useTranslation } from '@/lib/i18n';
 import { useTheme } from '@/lib/theme';
 
-import { getSignInErrorMessage } from './getSignInErrorMessage';
 import { GoogleLogo } from './GoogleLogo';
 
 const PROVIDER_APPEARANCES = {
@@ -25,18 +23,11 @@ interface SignInOptionsProps {
 export function SignInOptions({ providerSignIn, onSelectEmail }: SignInOptionsProps): ReactElement {
   const { tw } = useTheme();
   const { t } = useTranslation();
-  const { providers, pendingProvider, error, needsEmailCode, signIn } = providerSignIn;
+  const { providers, pendingProvider, signIn } = providerSignIn;
   const isLocked = pendingProvider !== null;
 
   return (
     <View style={tw`gap-2.5`}>
-      {error && !needsEmailCode && (
-        <Notice
-          tone="danger"
-          title={t('auth.welcome.failed')}
-          message={getSignInErrorMessage(error, t)}
-        />
-      )}
       <Button
         icon="mail"
         label={t('auth.welcome.email')}

@@ -21,11 +21,7 @@ export function useTileMetrics(): (typeof METRICS)['regular'] {
 const APPEARANCES = {
   normal: { face: 'border-border bg-surface', edge: 'border', text: 'textPrimary' },
   misplaced: { face: 'border-danger bg-dangerSubtle', edge: 'danger', text: 'dangerText' },
-  placeholder: {
-    face: 'border-surfaceMuted bg-surfaceMuted',
-    edge: 'surfaceMuted',
-    text: 'transparent',
-  },
+  placeholder: { face: 'border-border bg-border', edge: 'border', text: 'transparent' },
 } as const;
 
 interface WordTileProps {

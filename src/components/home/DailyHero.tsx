@@ -8,6 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { HeroCard } from '@/components/ui/HeroCard';
+import { useIsNarrowScreen } from '@/components/ui/useIsNarrowScreen';
 import { isCarriedOver } from '@/domain/dates';
 import { useNow } from '@/hooks/useNow';
 import { useStartQuiz } from '@/hooks/useStartQuiz';
@@ -21,6 +22,7 @@ export function DailyHero({ daily: { date, question } }: { daily: DailyQuestion 
   const { t, locale } = useTranslation();
   const startQuiz = useStartQuiz();
   const now = useNow();
+  const hasMascot = !useIsNarrowScreen();
   return (
     <HeroCard style={tw`pb-4`}>
       <View style={tw`mb-3 flex-row flex-wrap items-center justify-between gap-x-2`}>
@@ -32,17 +34,19 @@ export function DailyHero({ daily: { date, question } }: { daily: DailyQuestion 
         </AppText>
       </View>
       <SentenceText sentence={question.sentence} variant="sentence" isOnHero />
-      <View style={tw`min-h-11 justify-center py-1 pr-18`}>
+      <View style={tw.style('mt-1 min-h-11 justify-center py-1', { 'pr-18': hasMascot })}>
         <AppText variant="caption" language="ja" color="onHeroSecondary">
           {question.source}
         </AppText>
-        <Mascot
-          height={66}
-          color="mint"
-          face="open"
-          rotation={8}
-          style={tw`absolute -bottom-5 right-5`}
-        />
+        {hasMascot && (
+          <Mascot
+            height={66}
+            color="mint"
+            face="open"
+            rotation={8}
+            style={tw`absolute -bottom-5 right-5`}
+          />
+        )}
       </View>
       <Button
         variant="accent"

@@ -56,7 +56,10 @@ export function QuestionCard({
       </View>
       {chapterTitle && <Chip label={chapterTitle} />}
       {question.source && (
-        <Chip label={t('quiz.source', { source: question.source })} language="ja" />
+        <Chip
+          label={isCompact ? question.source : t('quiz.source', { source: question.source })}
+          language="ja"
+        />
       )}
     </Card>
   );

@@ -23,7 +23,7 @@ export function ResultSummary({ answers }: { answers: readonly Answer[] }): Reac
 
   return (
     <Card hasShadow style={tw`-mt-15 gap-3 px-3.5`}>
-      <View style={tw`flex-row flex-wrap justify-around gap-x-4 gap-y-2`}>
+      <View style={tw`flex-row flex-wrap justify-around gap-x-1 gap-y-2`}>
         <Statistic
           label={t('quiz.result.correct')}
           value={correctCount}

@@ -17,7 +17,7 @@ export function Statistic({ value, unit = '', label }: StatisticProps): ReactEle
       accessible
       role="group"
       aria-label={`${label} ${value} ${unit}`.trim()}
-      style={tw`items-center gap-0.5`}
+      style={tw`min-w-[30%] items-center gap-0.5`}
     >
       <View style={tw`flex-row flex-wrap items-baseline justify-center gap-x-0.5`}>
         <AppText variant="title1" isNumeric style={tw`text-[24px] leading-[30px]`}>

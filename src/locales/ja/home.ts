@@ -27,7 +27,7 @@ export const home = {
   chapters: { title: '単元別に学ぶ', summary: '全%{chapterCount}章・%{questionCount}問' },
   upsell: {
     title: '残りの%{count}章もひらく',
-    trial: '3日間、すべての機能を無料で試せます',
+    trial: '全機能を3日間無料で試せます',
     subscription: '過去の問題と復習リストも使えます',
   },
 };

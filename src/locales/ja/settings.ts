@@ -53,7 +53,7 @@ export const settings = {
     unsentMessage: 'この端末で同じアカウントにログインし直すまで、記録に反映されません。',
   },
   deletion: {
-    title: '本当に削除しますか？',
+    title: 'アカウントを削除しますか？',
     message: '履歴・復習・設定がすべて消えます。\nこの操作は取り消せません。',
     storeTitle: '定期購入は解約されません',
     storeMessage: '請求を止めるには、ストアで解約してください。',
