@@ -56,10 +56,7 @@ export function QuestionCard({
       </View>
       {chapterTitle && <Chip label={chapterTitle} />}
       {question.source && (
-        <Chip
-          label={isCompact ? question.source : t('quiz.source', { source: question.source })}
-          language="ja"
-        />
+        <Chip label={t('quiz.source', { source: question.source })} language="ja" />
       )}
     </Card>
   );
