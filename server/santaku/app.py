@@ -11,6 +11,7 @@ from santaku import health
 from santaku.accounts import router as accounts
 from santaku.admin.app import create_console
 from santaku.admin.page import CONSOLE_PATH
+from santaku.admission import AdmissionQueue
 from santaku.attempts import router as attempts
 from santaku.audio import router as audio
 from santaku.auth import router as auth
@@ -22,7 +23,7 @@ from santaku.content import router as content
 from santaku.content.catalog import CatalogCache
 from santaku.context import AppContext, Integrations
 from santaku.daily import router as daily
-from santaku.database import create_database_engine
+from santaku.database import POOL_SIZE, POOL_TIMEOUT_SECONDS, create_database_engine
 from santaku.errors import add_error_handlers
 from santaku.jobs import run_jobs
 from santaku.legal import router as legal
@@ -87,6 +88,7 @@ def create_app(config: AppConfig, integrations: Integrations) -> FastAPI:
         integrations=integrations,
         engine=create_database_engine(config.database_url),
         autocommit_engine=create_database_engine(config.database_url, autocommit=True),
+        admission_queue=AdmissionQueue(POOL_SIZE, POOL_TIMEOUT_SECONDS),
         catalog_cache=CatalogCache(),
     )
     app.mount(CONSOLE_PATH, create_console(app.state.context))

@@ -6,6 +6,7 @@ from typing import Annotated
 from fastapi import Depends, Request
 from sqlalchemy.ext.asyncio import AsyncEngine
 
+from santaku.admission import AdmissionQueue
 from santaku.auth.apple_client import AppleClient
 from santaku.auth.identity_tokens import IdentityVerifier
 from santaku.auth.mail import MailSender
@@ -37,6 +38,7 @@ class AppContext:
     engine: AsyncEngine
     autocommit_engine: AsyncEngine
     """A pool of its own, because switching a pooled connection costs as much as it saves."""
+    admission_queue: AdmissionQueue
     catalog_cache: CatalogCache
 
     async def close_connections(self) -> None:

@@ -71,7 +71,7 @@ class LearnerAuthenticator:
         context = await get_context(request)
         session_id = decode_session_token(credentials.credentials, context.config.secret_key)
         connect = context.autocommit_engine.connect if self.autocommit else context.engine.begin
-        async with connect() as connection:
+        async with context.admission_queue.acquire_slot(), connect() as connection:
             yield await load_learner(context, connection, session_id)
 
 
